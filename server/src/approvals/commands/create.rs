@@ -1,0 +1,90 @@
+use uuid::Uuid;
+
+use super::guards::require_approver;
+use super::transition::{assign_deciders, build_audit_entry};
+use crate::approvals::detail::{load_detail, load_visible_detail};
+use crate::approvals::input::NewApproval;
+use crate::approvals::model::{ApprovalAction, DecisionEventAction, NewDecisionEvent};
+use crate::approvals::queries;
+use crate::auth::Actor;
+use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
+use crate::error::{ApiError, ApiResult};
+use crate::inbox;
+use crate::records::{self, RecordType};
+use crate::state::AppState;
+
+pub async fn create_approval(
+    state: &AppState,
+    actor: &Actor,
+    input: NewApproval,
+) -> ApiResult<StoredResponse> {
+    let mut transaction =
+        match IdempotentWrite::begin(state, actor, &input.client_id, "create approval".to_owned())
+            .await?
+        {
+            IdempotentWrite::Replayed(response) => return Ok(response),
+            IdempotentWrite::Started(transaction) => transaction,
+        };
+    let (id, now) = (Uuid::now_v7(), transaction.now);
+    if input.deadline <= now {
+        return Err(ApiError::invalid_field("deadline", "Choose a deadline in the future."));
+    }
+    if input.approver_ids.contains(&actor.user_id) {
+        return Err(ApiError::invalid_field("approverIds", "You can’t approve your own request."));
+    }
+    for &approver_id in &input.approver_ids {
+        require_approver(&mut transaction, actor.workspace_id, approver_id, "approverIds").await?;
+    }
+    if let Some(previous_approval_id) = input.previous_approval_id {
+        supersede_approval(&mut transaction, actor, previous_approval_id, &input.approver_ids)
+            .await?;
+    }
+
+    let number = records::allocate_number(&mut transaction, RecordType::Approval).await?;
+    queries::insert_approval(&mut transaction, actor, id, number, &input, now).await?;
+    queries::add_participant(&mut transaction, id, actor.user_id).await?;
+    for (step_number, &approver_id) in (1..).zip(&input.approver_ids) {
+        queries::upsert_step(&mut transaction, id, step_number, approver_id).await?;
+        queries::add_participant(&mut transaction, id, approver_id).await?;
+    }
+    let detail = load_detail(&mut transaction, actor, id).await?;
+    let approval = &detail.approval;
+    let event = NewDecisionEvent {
+        action: DecisionEventAction::Created,
+        target_user_id: None,
+        comment: None,
+    };
+    queries::insert_event(&mut transaction, approval, &event).await?;
+    assign_deciders(&mut transaction, approval, &[], None).await?;
+    transaction.emit_record_changed(approval.to_reference(), Vec::new());
+
+    let audit_entry = build_audit_entry(approval, &event)
+        .with_value("subject", &input.subject)
+        .with_value("summary", &input.summary)
+        .with_value("deadline", input.deadline)
+        .with_value("approverIds", &input.approver_ids)
+        .with_value("previousApprovalId", input.previous_approval_id);
+    transaction.commit(audit_entry, &detail).await
+}
+
+/// Checks that the actor may revise `previous_id`, and lets the new approvers read its trail.
+async fn supersede_approval(
+    transaction: &mut WriteTransaction,
+    actor: &Actor,
+    previous_id: Uuid,
+    approver_ids: &[Uuid],
+) -> ApiResult<()> {
+    let previous = load_visible_detail(transaction, actor, previous_id).await?;
+    if !previous.allowed_actions.contains(&ApprovalAction::Resubmit) {
+        return Err(ApiError::invalid_field(
+            "previousApprovalId",
+            "This approval can’t be resubmitted.",
+        ));
+    }
+    for &approver_id in approver_ids {
+        queries::add_participant(transaction, previous_id, approver_id).await?;
+    }
+    inbox::resolve_target(transaction, previous_id).await?;
+    transaction.emit_record_changed(previous.approval.to_reference(), Vec::new());
+    Ok(())
+}

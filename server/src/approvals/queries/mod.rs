@@ -1,0 +1,7 @@
+mod events;
+mod reads;
+mod writes;
+
+pub use events::*;
+pub use reads::*;
+pub use writes::*;

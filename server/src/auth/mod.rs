@@ -1,0 +1,13 @@
+//! Sign-in, sessions, and the `Actor` of a request.
+
+mod actor;
+pub mod passwords;
+mod queries;
+mod routes;
+pub mod sessions;
+pub mod sign_in;
+pub mod tokens;
+
+pub use actor::{Actor, authenticate_access_token};
+pub use routes::build_router;
+pub use sessions::run_due_jobs;

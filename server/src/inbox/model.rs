@@ -1,0 +1,134 @@
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::money::Money;
+use crate::records::{RecordReference, RecordType};
+use crate::timestamp::Timestamp;
+
+const MAXIMUM_PREVIEW_LENGTH: usize = 200;
+
+/// Ordered from the least to the most urgent.
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Deserialize, Serialize, sqlx::Type, ToSchema,
+)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum InboxReason {
+    Updated,
+    Mention,
+    Assigned,
+    ApprovalNeeded,
+    SlaRisk,
+    SlaBreached,
+    Blocker,
+    Escalated,
+}
+
+impl InboxReason {
+    pub fn is_urgent(self) -> bool {
+        self >= Self::SlaRisk
+    }
+
+    pub fn needs_decision(self) -> bool {
+        matches!(self, Self::ApprovalNeeded | Self::Escalated)
+    }
+
+    /// `context` is the line that the row shows beside the reason, such as a blocker's explanation.
+    pub fn with_context(self, context: &str) -> InboxCause {
+        InboxCause { reason: self, context: Some(truncate_preview(context)) }
+    }
+}
+
+pub fn truncate_preview(text: &str) -> String {
+    text.chars().take(MAXIMUM_PREVIEW_LENGTH).collect()
+}
+
+#[derive(Clone, Deserialize, Serialize)]
+pub struct InboxCause {
+    pub reason: InboxReason,
+    pub context: Option<String>,
+}
+
+impl From<InboxReason> for InboxCause {
+    fn from(reason: InboxReason) -> Self {
+        Self { reason, context: None }
+    }
+}
+
+/// What an inbox row shows of its record.
+pub struct InboxTarget {
+    pub record: RecordReference,
+    pub title: String,
+    pub amount: Option<Json<Money>>,
+    pub due_at: Option<Timestamp>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct InboxItem {
+    pub id: Uuid,
+    /// `approval`, `task`, `request` or `message`.
+    pub target_type: RecordType,
+    pub target_id: Uuid,
+    pub reason: InboxReason,
+    pub is_urgent: bool,
+    pub title: String,
+    #[schema(required)]
+    pub context: Option<String>,
+    #[schema(required, value_type = Option<Money>)]
+    pub amount: Option<Json<Money>>,
+    #[schema(required)]
+    pub due_at: Option<Timestamp>,
+    pub read: bool,
+    #[schema(required)]
+    pub snoozed_until: Option<Timestamp>,
+    pub created_at: Timestamp,
+}
+
+/// Every count but `snoozedCount` leaves snoozed items out.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct InboxCounts {
+    pub total_count: i64,
+    pub unread_count: i64,
+    pub urgent_count: i64,
+    pub snoozed_count: i64,
+    pub to_decide_count: i64,
+    pub sla_count: i64,
+    pub blocked_count: i64,
+}
+
+#[derive(Clone, Copy, Default, Deserialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum InboxFilter {
+    #[default]
+    All,
+    Unread,
+    Snoozed,
+    ToDecide,
+    Sla,
+    Blocked,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct InboxParameters {
+    #[serde(default)]
+    #[param(inline, required = false)]
+    pub filter: InboxFilter,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
+pub struct InboxItemPatch {
+    pub read: Option<bool>,
+    /// Null ends a snooze.
+    #[serde(default, with = "serde_with::rust::double_option")]
+    #[schema(value_type = Option<Timestamp>)]
+    pub snoozed_until: Option<Option<Timestamp>>,
+}

@@ -1,0 +1,55 @@
+use uuid::Uuid;
+
+use super::permissions::Role;
+use super::queries;
+use crate::audit::{self, NewAuditEntry};
+use crate::database::WriteTransaction;
+use crate::error::{ApiError, ApiResult};
+use crate::records::RecordType;
+use crate::text::normalize_email;
+
+pub struct NewUser {
+    pub email: String,
+    pub name: String,
+    pub title: Option<String>,
+    pub password_hash: Option<String>,
+    pub is_email_verified: bool,
+}
+
+pub struct NewMembership {
+    pub user_id: Uuid,
+    pub role: Role,
+    pub team: Option<String>,
+    pub manager_id: Option<Uuid>,
+}
+
+/// Returns the id of the account with `user.email`. An existing account is left unchanged.
+pub async fn find_or_create_user(
+    transaction: &mut WriteTransaction,
+    mut user: NewUser,
+) -> ApiResult<Uuid> {
+    user.email = normalize_email(&user.email);
+    if let Some(user_id) = queries::find_user_id_by_email(transaction, &user.email).await? {
+        return Ok(user_id);
+    }
+    let (user_id, now) = (Uuid::now_v7(), transaction.now);
+    queries::insert_user(transaction, user_id, &user, now).await?;
+    Ok(user_id)
+}
+
+/// Adds a member to the transaction's workspace, with an audit entry.
+pub async fn add_member(
+    transaction: &mut WriteTransaction,
+    membership: NewMembership,
+) -> ApiResult<()> {
+    let (workspace_id, now) = (transaction.origin.workspace_id, transaction.now);
+    queries::insert_membership(transaction, workspace_id, &membership, now).await?;
+    let member = queries::find_member(transaction, workspace_id, membership.user_id).await?;
+    let member = member.ok_or_else(|| ApiError::internal("inserted membership was not found"))?;
+    let audit_entry = NewAuditEntry::new(RecordType::User.with_id(member.id), "joined")
+        .with_label(member.name)
+        .with_value("role", member.role)
+        .with_value("team", member.team)
+        .with_value("managerId", member.manager_id);
+    Ok(audit::append_entry(transaction, audit_entry).await?)
+}

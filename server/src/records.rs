@@ -1,0 +1,71 @@
+//! What the record types share: references, numbers and the dispatch of their visibility rules.
+
+use serde::{Deserialize, Serialize};
+use sqlx::SqliteConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::approvals;
+use crate::database::WriteTransaction;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum RecordType {
+    Approval,
+    Attachment,
+    Conversation,
+    Document,
+    InboxItem,
+    Invitation,
+    Message,
+    Project,
+    Report,
+    Request,
+    RequestType,
+    Routine,
+    Session,
+    Task,
+    User,
+    Workspace,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, Serialize, ToSchema)]
+pub struct RecordReference {
+    #[serde(rename = "type")]
+    pub record_type: RecordType,
+    pub id: Uuid,
+}
+
+impl RecordType {
+    pub fn with_id(self, id: Uuid) -> RecordReference {
+        RecordReference { record_type: self, id }
+    }
+}
+
+/// Returns the next number of `record_type` in the transaction's workspace, starting at 1.
+pub async fn allocate_number(
+    transaction: &mut WriteTransaction,
+    record_type: RecordType,
+) -> sqlx::Result<i64> {
+    let workspace_id = transaction.origin.workspace_id;
+    sqlx::query_scalar!(
+        "INSERT INTO record_counters (workspace_id, record_type, last_number) VALUES (?, ?, 1)
+         ON CONFLICT DO UPDATE SET last_number = last_number + 1 RETURNING last_number",
+        workspace_id,
+        record_type
+    )
+    .fetch_one(&mut **transaction)
+    .await
+}
+
+/// Returns the active members who may read `record`; none for a type without a visibility rule.
+pub async fn list_viewer_ids(
+    connection: &mut SqliteConnection,
+    record: RecordReference,
+) -> sqlx::Result<Vec<Uuid>> {
+    match record.record_type {
+        RecordType::Approval => approvals::list_viewer_ids(connection, record.id).await,
+        _ => Ok(Vec::new()),
+    }
+}

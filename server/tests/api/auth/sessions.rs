@@ -1,0 +1,76 @@
+use chrono::TimeDelta;
+
+use super::{build_client, log_in_as_member, log_out, refresh_tokens};
+use crate::support::TestApp;
+
+#[tokio::test]
+async fn access_token_expires_after_fifteen_minutes() {
+    let app = TestApp::start().await;
+    let client = build_client(&app, &log_in_as_member(&app).await);
+    app.advance_clock(TimeDelta::minutes(15)).await;
+    client.get("/me").await.assert_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn access_token_survives_a_restart() {
+    let mut app = TestApp::start().await;
+    app.restart().await;
+    assert_eq!(app.member.get("/me").await.status, 200);
+}
+
+#[tokio::test]
+async fn refresh_token_expires_after_thirty_days() {
+    let app = TestApp::start().await;
+    let tokens = log_in_as_member(&app).await;
+    app.advance_clock(TimeDelta::days(30)).await;
+    refresh_tokens(&app, &tokens).await.assert_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn refresh_can_be_retried_after_a_lost_response() {
+    let app = TestApp::start().await;
+    let first = log_in_as_member(&app).await;
+    refresh_tokens(&app, &first).await.expect_success();
+    let retried = refresh_tokens(&app, &first).await.expect_success();
+    assert_eq!(refresh_tokens(&app, &retried).await.status, 200);
+}
+
+#[tokio::test]
+async fn late_duplicate_refresh_leaves_the_first_answer_valid() {
+    let app = TestApp::start().await;
+    let first = log_in_as_member(&app).await;
+    let received = refresh_tokens(&app, &first).await.expect_success();
+    refresh_tokens(&app, &first).await.expect_success();
+    assert_eq!(refresh_tokens(&app, &received).await.status, 200);
+}
+
+#[tokio::test]
+async fn reusing_a_replaced_refresh_token_ends_the_session() {
+    let app = TestApp::start().await;
+    let first = log_in_as_member(&app).await;
+    let second = refresh_tokens(&app, &first).await.expect_success();
+    let third = refresh_tokens(&app, &second).await.expect_success();
+    refresh_tokens(&app, &first).await.assert_error(401, "unauthorized");
+    build_client(&app, &third).get("/me").await.assert_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn logout_invalidates_the_access_token() {
+    let app = TestApp::start().await;
+    let tokens = log_in_as_member(&app).await;
+    log_out(&app, &tokens).await.expect_success();
+    build_client(&app, &tokens).get("/me").await.assert_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn refresh_token_is_stored_hashed() {
+    let app = TestApp::start().await;
+    let tokens = log_in_as_member(&app).await;
+    let expected_hash = countersign::keys::hash_sha256(tokens["refreshToken"].as_str().unwrap());
+    let mut reader = app.get_state().database.acquire_reader().await.unwrap();
+    let hashes: Vec<String> = sqlx::query_scalar("SELECT token_hash FROM refresh_tokens")
+        .fetch_all(&mut *reader)
+        .await
+        .unwrap();
+    assert!(hashes.contains(&expected_hash));
+}
