@@ -1,0 +1,4 @@
+module.exports = ({ config }) => ({
+  ...config,
+  extra: { serverUrl: process.env.COUNTERSIGN_SERVER_URL },
+});

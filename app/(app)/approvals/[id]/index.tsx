@@ -1,0 +1,1 @@
+export { ApprovalDetailScreen as default } from '@/features/approvals/detail/approval-detail-screen';

@@ -1,0 +1,1 @@
+export { ReviseApprovalScreen as default } from '@/features/approvals/form/approval-form-screens';

@@ -1,0 +1,1 @@
+export { NewApprovalScreen as default } from '@/features/approvals/form/approval-form-screens';

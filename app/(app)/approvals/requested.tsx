@@ -1,0 +1,1 @@
+export { RequestedApprovalsScreen as default } from '@/features/approvals/requested-approvals-screen';

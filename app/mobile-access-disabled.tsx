@@ -1,0 +1,1 @@
+export { MobileAccessDisabledScreen as default } from '@/features/sign-in/mobile-access-disabled-screen';

@@ -1,0 +1,4 @@
+export const more = {
+  work: 'Work',
+  myApprovalRequests: 'My approval requests',
+} as const;
