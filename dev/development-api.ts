@@ -1,0 +1,91 @@
+/** Clients for the development server, shared by the seed and the end-to-end tests. */
+import axios from 'axios';
+
+import { type ApiClient, createApiClient, type RequestRunner } from '@/api/api-client';
+import { hasErrorCode } from '@/api/api-error';
+import type { Role } from '@/api/schema';
+
+export const TEST_PASSWORD = 'countersign-demo';
+
+export type MemberFixture = {
+  email: string;
+  name: string;
+  role: Role;
+  title?: string;
+  team?: string;
+  managerEmail?: string;
+};
+
+export type WorkspaceFixture<Key extends string> = {
+  domain: string;
+  name: string;
+  members: Record<Key, MemberFixture>;
+  /** Further fields of `POST /dev/workspaces`, such as `mobileEnabled`. */
+  settings?: Record<string, unknown>;
+};
+
+export type Person = MemberFixture & {
+  id: string;
+  domain: string;
+  api: ApiClient;
+  runAuthorized: RequestRunner;
+};
+
+export type CreatedWorkspace<Key extends string> = {
+  id: string;
+  domain: string;
+  people: Record<Key, Person>;
+};
+
+/** Signs in on first use, and again whenever a move of the clock expires the token. */
+function createSignedInRunner(serverUrl: string, domain: string, email: string): RequestRunner {
+  let accessToken: string | undefined;
+  async function signIn(): Promise<string> {
+    const body = { domain, email, password: TEST_PASSWORD };
+    accessToken = (await createApiClient(serverUrl).post('/auth/login', { body })).accessToken;
+    return accessToken;
+  }
+  return async (send) => {
+    try {
+      return await send(accessToken ?? (await signIn()));
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthorized')) throw error;
+      return send(await signIn());
+    }
+  };
+}
+
+export async function createWorkspace<Key extends string>(
+  serverUrl: string,
+  { domain, name, members, settings }: WorkspaceFixture<Key>,
+): Promise<CreatedWorkspace<Key>> {
+  const entries = Object.entries<MemberFixture>(members);
+  const { data } = await axios.post<{ id: string; members: { id: string }[] }>(
+    `${serverUrl}/dev/workspaces`,
+    {
+      domain,
+      name,
+      members: entries.map(([, member]) => ({ ...member, password: TEST_PASSWORD })),
+      ...settings,
+    },
+  );
+  const people = entries.map(([key, member], index) => {
+    const runAuthorized = createSignedInRunner(serverUrl, domain, member.email);
+    return [
+      key,
+      {
+        ...member,
+        id: data.members[index]?.id,
+        domain,
+        runAuthorized,
+        api: createApiClient(serverUrl, runAuthorized),
+      },
+    ];
+  });
+  return { id: data.id, domain, people: Object.fromEntries(people) };
+}
+
+/** Sets the server's clock relative to real time, and runs the jobs that are then due. */
+export async function setClockOffset(serverUrl: string, offsetSeconds: number): Promise<void> {
+  await axios.post(`${serverUrl}/dev/clock`, { offsetSeconds: Math.round(offsetSeconds) });
+}

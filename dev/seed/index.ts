@@ -1,0 +1,24 @@
+import { createWorkspace, setClockOffset } from '../development-api';
+import { listApprovalEvents } from './approvals';
+import type { SeedContext } from './history';
+import { emptyWorkspace, mobileDisabledWorkspace, sampleWorkspace } from './workspaces';
+
+const HISTORY_HOURS = 45 * 24;
+const EVENT_SOURCES = [listApprovalEvents];
+
+/** Creates the three workspaces, and replays the sample's history through the API in time order. */
+export async function seedServer(serverUrl: string): Promise<SeedContext> {
+  await setClockOffset(serverUrl, -HISTORY_HOURS * 3600);
+  const { people } = await createWorkspace(serverUrl, sampleWorkspace);
+  await createWorkspace(serverUrl, emptyWorkspace);
+  await createWorkspace(serverUrl, mobileDisabledWorkspace);
+
+  const context = { serverUrl, people };
+  const events = EVENT_SOURCES.flatMap((listEvents) => listEvents(context));
+  for (const event of events.sort((a, b) => b.hoursAgo - a.hoursAgo)) {
+    await setClockOffset(serverUrl, -event.hoursAgo * 3600);
+    await event.run();
+  }
+  await setClockOffset(serverUrl, 0);
+  return context;
+}
