@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { monitorConnectivity } from '@/api/connectivity';
 import { AuthProvider } from '@/auth/auth-context';
+import { AlertOpenListener } from '@/features/alerts/alert-open-listener';
 import { type Services, ServicesContext } from '@/services/services';
 
 export function AppProviders({
@@ -17,7 +18,10 @@ export function AppProviders({
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <AuthProvider>{children}</AuthProvider>
+          <AuthProvider>
+            <AlertOpenListener />
+            {children}
+          </AuthProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -1,5 +1,9 @@
 import type { Services } from '@/services/services';
 
+import { createTestAccountServices } from './account-services';
+import { createTestMediaServices } from './media-services';
+import { createTestPushServices } from './push-services';
+
 export function createTestServices(overrides?: Partial<Services>): Services {
   const secrets = new Map<string, string>();
   return {
@@ -11,6 +15,9 @@ export function createTestServices(overrides?: Partial<Services>): Services {
     },
     network: { subscribe: () => () => undefined },
     DateTimeInput: () => null,
+    ...createTestAccountServices(),
+    ...createTestMediaServices(),
+    ...createTestPushServices(),
     ...overrides,
   };
 }

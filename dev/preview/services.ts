@@ -2,6 +2,9 @@ import { readServerUrl } from '@/services/server-url';
 import type { NetworkMonitor, SecureStorage, Services } from '@/services/services';
 
 import { BrowserDateTimeInput } from './date-time-input';
+import { createPreviewAccountServices } from './account-services';
+import { createPreviewMediaServices } from './media-services';
+import { createPreviewPushServices } from './push-services';
 
 declare global {
   interface Window {
@@ -33,5 +36,8 @@ export function createPreviewServices(): Services {
     secureStorage,
     network,
     DateTimeInput: BrowserDateTimeInput,
+    ...createPreviewAccountServices(),
+    ...createPreviewMediaServices(),
+    ...createPreviewPushServices(),
   };
 }

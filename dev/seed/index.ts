@@ -1,10 +1,22 @@
 import { createWorkspace, setClockOffset } from '../development-api';
 import { listApprovalEvents } from './approvals';
+import { listChatEvents } from './chat';
+import { listDocumentEvents } from './documents';
+import { listProjectEvents } from './projects';
+import { listRequestEvents } from './requests';
+import { listTaskEvents } from './tasks';
 import type { SeedContext } from './history';
 import { emptyWorkspace, mobileDisabledWorkspace, sampleWorkspace } from './workspaces';
 
 const HISTORY_HOURS = 45 * 24;
-const EVENT_SOURCES = [listApprovalEvents];
+const EVENT_SOURCES = [
+  listApprovalEvents,
+  listChatEvents,
+  listDocumentEvents,
+  listProjectEvents,
+  listRequestEvents,
+  listTaskEvents,
+];
 
 /** Creates the three workspaces, and replays the sample's history through the API in time order. */
 export async function seedServer(serverUrl: string): Promise<SeedContext> {

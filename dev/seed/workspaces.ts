@@ -1,4 +1,5 @@
 import type { MemberFixture, WorkspaceFixture } from '../development-api';
+import { sampleRequestSettings } from './request-types';
 
 const ADMIN = 'admin@northgate.example';
 const MANAGER = 'manager@northgate.example';
@@ -85,6 +86,7 @@ export const sampleWorkspace: WorkspaceFixture<SamplePersonKey> = {
   domain: 'northgate.example',
   name: 'Northgate Logistics',
   members: sampleMembers,
+  settings: sampleRequestSettings,
 };
 
 export const emptyWorkspace: WorkspaceFixture<'maya' | 'noor'> = {

@@ -6,6 +6,9 @@ use std::path::PathBuf;
 use clap::Parser;
 use reqwest::Url;
 
+use crate::console::ConsoleSettings;
+use crate::delivery::DeliverySettings;
+
 #[derive(Clone, Parser)]
 pub struct Settings {
     /// Directory that holds the database, attachments and keys.
@@ -24,6 +27,12 @@ pub struct Settings {
     /// URL at which users reach this server, for links and redirects [default: the listen address].
     #[arg(long, global = true, env = "COUNTERSIGN_PUBLIC_URL")]
     pub public_url: Option<Url>,
+
+    #[command(flatten)]
+    pub console: ConsoleSettings,
+
+    #[command(flatten)]
+    pub delivery: DeliverySettings,
 }
 
 impl Settings {

@@ -7,15 +7,28 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::{auth, inbox};
+use crate::{absences, approvals, attachments, auth, delivery, inbox, requests, routines};
 
 const TICK_SCHEDULE: &str = "*/5 * * * * *";
 
 /// Runs everything that is due by the state's clock. A failing job does not stop the others.
 pub async fn run_due_jobs(state: &AppState) {
     state.realtime.disconnect_expired_sockets(state.clock.now());
+    log_failure("absences", absences::run_due_jobs(state).await);
+    log_failure("approvals", approvals::run_due_jobs(state).await);
+    log_failure("requests", requests::run_due_jobs(state).await);
+    log_failure("routines", routines::run_due_jobs(state).await);
+    log_failure("attachments", attachments::run_due_jobs(state).await);
     log_failure("auth", auth::run_due_jobs(state).await);
     log_failure("inbox", inbox::run_due_jobs(state).await);
+}
+
+pub async fn deliver_pushes(state: &AppState) {
+    log_failure("push", delivery::deliver_due_pushes(state).await);
+}
+
+pub async fn deliver_mail(state: &AppState) {
+    log_failure("mail", delivery::deliver_due_mail(state).await);
 }
 
 fn log_failure(job: &str, result: ApiResult<()>) {
@@ -27,6 +40,9 @@ fn log_failure(job: &str, result: ApiResult<()>) {
 pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;
     scheduler.add(build_tick(state, |state| async move { run_due_jobs(&state).await })?).await?;
+    // Each has its own tick, so that a slow relay or mail server delays nothing else.
+    scheduler.add(build_tick(state, |state| async move { deliver_pushes(&state).await })?).await?;
+    scheduler.add(build_tick(state, |state| async move { deliver_mail(&state).await })?).await?;
     scheduler.start().await?;
     Ok(scheduler)
 }

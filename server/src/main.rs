@@ -33,7 +33,8 @@ async fn main() -> anyhow::Result<()> {
     match command {
         Command::Serve => {
             server::initialize_logging();
-            let state = AppState::open(settings, Arc::new(SystemClock)).await?;
+            let senders = countersign::delivery::Senders::from_settings(&settings.delivery)?;
+            let state = AppState::open(settings, Arc::new(SystemClock), senders).await?;
             server::serve(&state, router::build_router(&state)).await
         }
         Command::Openapi => {

@@ -5,8 +5,9 @@ use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::approvals;
 use crate::database::WriteTransaction;
+use crate::error::{ApiError, ApiResult};
+use crate::{approvals, chat, documents, projects, requests, routines, tasks};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, Serialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -66,6 +67,26 @@ pub async fn list_viewer_ids(
 ) -> sqlx::Result<Vec<Uuid>> {
     match record.record_type {
         RecordType::Approval => approvals::list_viewer_ids(connection, record.id).await,
+        RecordType::Conversation => chat::list_member_ids(connection, record.id).await,
+        RecordType::Document => documents::list_viewer_ids(connection, record.id).await,
+        RecordType::Message => chat::list_message_viewer_ids(connection, record.id).await,
+        RecordType::Project => projects::list_viewer_ids(connection, record.id).await,
+        RecordType::Request => requests::list_viewer_ids(connection, record.id).await,
+        RecordType::Routine => routines::list_viewer_ids(connection, record.id).await,
+        RecordType::Task => tasks::list_viewer_ids(connection, record.id).await,
         _ => Ok(Vec::new()),
+    }
+}
+
+/// Turns the result of a visibility query into the API's answer: `None` (not in the caller's
+/// workspace) is 404, and `Some(false)` is 403.
+pub fn require_visibility(record: RecordReference, visibility: Option<bool>) -> ApiResult<()> {
+    let RecordReference { record_type, id } = record;
+    match visibility {
+        Some(true) => Ok(()),
+        Some(false) => Err(ApiError::not_permitted(format!(
+            "{record_type:?} {id} is not visible to the caller"
+        ))),
+        None => Err(ApiError::not_found(format!("{record_type:?} {id} does not exist"))),
     }
 }

@@ -12,21 +12,50 @@ use utoipa_axum::routes;
 use crate::error::{ApiError, ErrorCode};
 use crate::extract::MAXIMUM_JSON_BYTES;
 use crate::state::AppState;
-use crate::{approvals, audit, auth, inbox, members, realtime};
+use crate::{
+    absences, account, approvals, attachments, audit, auth, chat, console, delivery, documents,
+    inbox, invitations, members, mfa, pages, projects, realtime, reports, requests, routines,
+    search, sso, tasks,
+};
 
 /// The JSON API: every route here is in the OpenAPI document.
 pub fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(check_health))
+        .merge(absences::build_router())
+        .merge(account::build_router())
         .merge(approvals::build_router())
+        .merge(attachments::build_router())
         .merge(audit::build_router())
         .merge(auth::build_router())
+        .merge(chat::build_router())
+        .merge(delivery::build_router())
+        .merge(documents::build_router())
         .merge(inbox::build_router())
         .merge(members::build_router())
+        .merge(mfa::build_router())
+        .merge(projects::build_router())
+        .merge(reports::build_router())
+        .merge(requests::build_router())
+        .merge(routines::build_router())
+        .merge(search::build_router())
+        .merge(sso::build_router())
+        .merge(tasks::build_router())
+}
+
+/// The pages that the server renders for browsers.
+fn build_page_router() -> Router<AppState> {
+    Router::new()
+        .merge(account::build_page_router())
+        .merge(console::build_page_router())
+        .merge(invitations::build_page_router())
+        .merge(pages::build_page_router())
+        .merge(sso::build_page_router())
 }
 
 pub fn build_router(state: &AppState) -> Router {
     Router::from(build_api_router())
+        .merge(build_page_router())
         .fallback(reject_unknown_path)
         .method_not_allowed_fallback(reject_unknown_method)
         .layer(DefaultBodyLimit::max(MAXIMUM_JSON_BYTES))

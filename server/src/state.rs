@@ -5,10 +5,12 @@ use std::sync::Arc;
 
 use anyhow::Context;
 
+use crate::auth::AuthResources;
 use crate::auth::tokens::TokenSigner;
 use crate::clock::Clock;
 use crate::config::Settings;
 use crate::database::Database;
+use crate::delivery::Senders;
 use crate::realtime::Realtime;
 
 /// The resources that routes, commands and jobs share. Cloning copies a pointer.
@@ -21,11 +23,17 @@ pub struct Resources {
     pub database: Database,
     pub realtime: Realtime,
     pub token_signer: TokenSigner,
+    pub auth: AuthResources,
+    pub senders: Senders,
 }
 
 impl AppState {
     /// Opens the data directory, creating and migrating it as needed.
-    pub async fn open(settings: Settings, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+    pub async fn open(
+        settings: Settings,
+        clock: Arc<dyn Clock>,
+        senders: Senders,
+    ) -> anyhow::Result<Self> {
         let data_directory = &settings.data_directory;
         let describe_failure =
             || format!("cannot open --data-directory {}", data_directory.display());
@@ -38,6 +46,8 @@ impl AppState {
             database: Database::open(data_directory).await.with_context(describe_failure)?,
             token_signer: TokenSigner::load(data_directory)?,
             realtime: Realtime::default(),
+            auth: AuthResources::load(&settings)?,
+            senders,
             clock,
             settings,
         })))

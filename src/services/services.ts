@@ -1,5 +1,9 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { AccountServices } from './account-services';
+import type { MediaServices } from './media-services';
+import type { PushServices } from './push-services';
+
 export type SecureStorage = {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
@@ -19,12 +23,14 @@ export type DateTimeInputProps = {
 };
 
 /** What the app needs from the device, and a browser or a test cannot supply by itself. */
-export type Services = {
-  serverUrl: string;
-  secureStorage: SecureStorage;
-  network: NetworkMonitor;
-  DateTimeInput: ComponentType<DateTimeInputProps>;
-};
+export type Services = AccountServices &
+  MediaServices &
+  PushServices & {
+    serverUrl: string;
+    secureStorage: SecureStorage;
+    network: NetworkMonitor;
+    DateTimeInput: ComponentType<DateTimeInputProps>;
+  };
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,6 +1,8 @@
 //! The Countersign server with fakes and `/dev` routes, for development and tests.
 
+mod account_fixture;
 pub mod clock;
+mod request_fixture;
 mod routes;
 pub mod workspaces;
 
@@ -22,7 +24,10 @@ pub struct DevelopmentServer {
 
 impl DevelopmentServer {
     pub async fn open(settings: Settings, clock: Arc<DevelopmentClock>) -> anyhow::Result<Self> {
-        Ok(Self { state: AppState::open(settings, clock.clone()).await?, clock })
+        Ok(Self {
+            state: AppState::open(settings, clock.clone(), Default::default()).await?,
+            clock,
+        })
     }
 
     /// CORS is for the browser preview, and does not cover the `/dev` routes.

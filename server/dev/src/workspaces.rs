@@ -13,6 +13,9 @@ use countersign::workspaces::commands::{self, NewWorkspace};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+use crate::account_fixture::AccountFixture;
+use crate::request_fixture::RequestFixture;
+
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct WorkspaceFixture {
@@ -21,6 +24,10 @@ pub struct WorkspaceFixture {
     mobile_enabled: Option<bool>,
     time_zone: Option<Tz>,
     members: Vec<MemberFixture>,
+    #[serde(flatten)]
+    account: AccountFixture,
+    #[serde(flatten)]
+    requests: RequestFixture,
 }
 
 #[derive(Deserialize)]
@@ -40,6 +47,7 @@ struct MemberFixture {
 pub struct CreatedWorkspace {
     pub id: Uuid,
     pub members: Vec<CreatedMember>,
+    pub request_types: Vec<serde_json::Value>,
 }
 
 #[derive(Serialize)]
@@ -65,7 +73,9 @@ pub async fn create_workspace(
     if fixture.mobile_enabled.unwrap_or(true) {
         commands::set_mobile_access(state, origin, true).await?;
     }
-    Ok(CreatedWorkspace { id, members })
+    fixture.account.apply(state, origin).await?;
+    let request_types = fixture.requests.apply(state, origin).await?;
+    Ok(CreatedWorkspace { id, members, request_types })
 }
 
 async fn add_members(

@@ -6,7 +6,8 @@ use uuid::Uuid;
 use super::model::ApprovalDetail;
 use super::{policy, queries};
 use crate::auth::Actor;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
+use crate::records::{self, RecordType};
 
 /// Fails with 404 outside the actor's workspace, and with 403 when they may not read it.
 pub async fn require_visible(
@@ -14,13 +15,8 @@ pub async fn require_visible(
     actor: &Actor,
     id: Uuid,
 ) -> ApiResult<()> {
-    match queries::find_visibility(connection, actor, id).await? {
-        Some(true) => Ok(()),
-        Some(false) => {
-            Err(ApiError::not_permitted(format!("approval {id} is not visible to the caller")))
-        }
-        None => Err(ApiError::not_found(format!("approval {id} does not exist"))),
-    }
+    let visibility = queries::find_visibility(connection, actor, id).await?;
+    records::require_visibility(RecordType::Approval.with_id(id), visibility)
 }
 
 pub async fn load_visible_detail(

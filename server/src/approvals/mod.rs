@@ -10,3 +10,7 @@ mod routes;
 
 pub use queries::list_viewer_ids;
 pub use routes::build_router;
+// SCAFFOLD
+pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
+    Ok(())
+}

@@ -11,3 +11,10 @@ pub mod tokens;
 pub use actor::{Actor, authenticate_access_token};
 pub use routes::build_router;
 pub use sessions::run_due_jobs;
+// SCAFFOLD
+pub struct AuthResources {}
+impl AuthResources {
+    pub fn load(_: &crate::config::Settings) -> anyhow::Result<Self> {
+        Ok(Self {})
+    }
+}

@@ -53,6 +53,18 @@ fn list_rules() -> Vec<Rule> {
         crate::auth::authorization::list_rules(),
         crate::inbox::list_authorization_rules(),
         crate::members::list_authorization_rules(),
+        crate::absences::list_authorization_rules(),
+        crate::account::list_authorization_rules(),
+        crate::attachments::list_authorization_rules(),
+        crate::chat::list_authorization_rules(),
+        crate::delivery::list_authorization_rules(),
+        crate::documents::list_authorization_rules(),
+        crate::projects::list_authorization_rules(),
+        crate::reports::list_authorization_rules(),
+        crate::requests::list_authorization_rules(),
+        crate::routines::list_authorization_rules(),
+        crate::search::list_authorization_rules(),
+        crate::tasks::list_authorization_rules(),
     ]
     .into_iter()
     .flatten()

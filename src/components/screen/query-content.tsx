@@ -38,16 +38,7 @@ export function QueryPlaceholder({
 }): ReactElement {
   const { t } = useTranslation();
   const backAction = { label: t('common.back'), onPress: navigateBack };
-  if (hasErrorCode(error, 'not_permitted')) {
-    return (
-      <EmptyState
-        icon="lock-closed-outline"
-        tone="warning"
-        title={t('common.errors.notPermitted')}
-        hint={t('common.errors.notPermittedHint')}
-      />
-    );
-  }
+  if (hasErrorCode(error, 'not_permitted')) return <NotPermitted />;
   if (hasErrorCode(error, 'not_found')) {
     return (
       <EmptyState
@@ -82,4 +73,16 @@ export function QueryPlaceholder({
     );
   }
   return <Skeleton />;
+}
+
+export function NotPermitted(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      tone="warning"
+      title={t('common.errors.notPermitted')}
+      hint={t('common.errors.notPermittedHint')}
+    />
+  );
 }

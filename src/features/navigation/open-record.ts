@@ -4,6 +4,14 @@ import type { RecordReference, RecordType } from '@/api/schema';
 
 const PATH_PREFIXES: Partial<Record<RecordType, string>> = {
   approval: '/approvals',
+  conversation: '/conversations',
+  document: '/documents',
+  message: '/messages',
+  project: '/projects',
+  request: '/requests',
+  routine: '/routines',
+  task: '/tasks',
+  user: '/directory',
 };
 
 /** Returns null for a record type that has no screen. */

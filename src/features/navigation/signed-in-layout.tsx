@@ -4,6 +4,9 @@ import { Portal } from 'react-native-paper';
 
 import { useAuth } from '@/auth/auth-context';
 import { SessionProvider } from '@/auth/session-context';
+import { AlertHost } from '@/features/alerts/alert-host';
+import { ChatSynchronizer } from '@/features/chat/chat-synchronizer';
+import { OutboxHost } from '@/features/pending-changes/outbox-host';
 import { RealtimeProvider } from '@/realtime/realtime-context';
 
 export function SignedInLayout(): ReactElement | null {
@@ -12,10 +15,14 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <SessionProvider key={`${session.userId}:${session.workspaceId}`} session={session}>
       <RealtimeProvider>
-        {/* Sheets render in this host, so that they can use the session. */}
-        <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }} />
-        </Portal.Host>
+        <OutboxHost>
+          {/* Sheets render in this host, so that they can use the session. */}
+          <Portal.Host>
+            <Stack screenOptions={{ headerShown: false }} />
+            <AlertHost />
+            <ChatSynchronizer />
+          </Portal.Host>
+        </OutboxHost>
       </RealtimeProvider>
     </SessionProvider>
   );

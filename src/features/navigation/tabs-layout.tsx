@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasPermission } from '@/auth/session-context';
 import { Icon, type IconName } from '@/components/icon';
 import { useApprovalCounts } from '@/features/approvals/queries';
+import { useUnreadMessageCount } from '@/features/chat/queries';
 import { useInboxCounts } from '@/features/inbox/queries';
 import { useColors } from '@/theme/theme';
 import { fontFamilies, spacing } from '@/theme/tokens';
@@ -45,6 +46,7 @@ export function TabsLayout(): ReactElement {
   const approvalCounts = useApprovalCounts();
   const openApprovalCount =
     approvalCounts && approvalCounts.pendingCount + approvalCounts.escalatedCount;
+  const unreadMessageCount = useUnreadMessageCount();
   useOpenPendingLink();
 
   return (
@@ -78,6 +80,19 @@ export function TabsLayout(): ReactElement {
           )}
         />
       </Tabs.Protected>
+      <Tabs.Screen
+        name="tasks"
+        options={buildTabOptions(t('common.tabs.tasks'), 'checkbox', 'checkbox-outline')}
+      />
+      <Tabs.Screen
+        name="chat"
+        options={buildTabOptions(
+          t('common.tabs.chat'),
+          'chatbubbles',
+          'chatbubbles-outline',
+          unreadMessageCount,
+        )}
+      />
       <Tabs.Screen
         name="more"
         options={buildTabOptions(t('common.tabs.more'), 'grid', 'grid-outline')}

@@ -13,7 +13,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   you: 'You',
-  tabs: { inbox: 'Inbox', approvals: 'Approvals', more: 'More' },
+  tabs: { inbox: 'Inbox', approvals: 'Approvals', tasks: 'Tasks', chat: 'Chat', more: 'More' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed hasn’t been saved.',

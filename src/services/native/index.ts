@@ -3,6 +3,9 @@ import type { Services } from '../services';
 import { NativeDateTimeInput } from './date-time-input';
 import { createNetworkMonitor } from './network-monitor';
 import { secureStorage } from './secure-storage';
+import { createNativeAccountServices } from './account-services';
+import { createNativeMediaServices } from './media-services';
+import { createNativePushServices } from './push-services';
 
 export function createNativeServices(): Services {
   const serverUrl = readServerUrl();
@@ -11,5 +14,8 @@ export function createNativeServices(): Services {
     secureStorage,
     network: createNetworkMonitor(serverUrl),
     DateTimeInput: NativeDateTimeInput,
+    ...createNativeAccountServices(),
+    ...createNativeMediaServices(),
+    ...createNativePushServices(),
   };
 }

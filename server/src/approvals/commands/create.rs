@@ -9,9 +9,9 @@ use crate::approvals::queries;
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
-use crate::inbox;
 use crate::records::{self, RecordType};
 use crate::state::AppState;
+use crate::{inbox, search};
 
 pub async fn create_approval(
     state: &AppState,
@@ -55,6 +55,8 @@ pub async fn create_approval(
         comment: None,
     };
     queries::insert_event(&mut transaction, approval, &event).await?;
+    let texts = [&format!("APR-{number}"), &*input.subject, &*input.summary];
+    search::index_record(&mut transaction, approval.to_reference(), &texts).await?;
     assign_deciders(&mut transaction, approval, &[], None).await?;
     transaction.emit_record_changed(approval.to_reference(), Vec::new());
 

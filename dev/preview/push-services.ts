@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PushServices } from '@/services/push-services';
+
+export function createPreviewPushServices(): PushServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { SeedContext, SeedEvent } from './history';
+
+export function listChatEvents(_context: SeedContext): SeedEvent[] {
+  return [];
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { SeedContext, SeedEvent } from './history';
+
+export function listRequestEvents(_context: SeedContext): SeedEvent[] {
+  return [];
+}

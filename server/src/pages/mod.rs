@@ -1,0 +1,4 @@
+// SCAFFOLD
+pub fn build_page_router() -> axum::Router<crate::state::AppState> {
+    axum::Router::new()
+}

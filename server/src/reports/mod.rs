@@ -1,0 +1,4 @@
+// SCAFFOLD
+pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
+    Default::default()
+}

@@ -1,0 +1,15 @@
+// SCAFFOLD
+pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
+    Default::default()
+}
+// SCAFFOLD
+pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
+    Ok(())
+}
+// SCAFFOLD
+pub async fn list_viewer_ids(
+    _: &mut sqlx::SqliteConnection,
+    _: uuid::Uuid,
+) -> sqlx::Result<Vec<uuid::Uuid>> {
+    Ok(Vec::new())
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AbsenceSettings(): null {
+  return null;
+}

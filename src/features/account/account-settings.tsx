@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AccountSettings(): null {
+  return null;
+}

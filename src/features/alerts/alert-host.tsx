@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AlertHost(): null {
+  return null;
+}

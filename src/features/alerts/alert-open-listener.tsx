@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AlertOpenListener(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationSettings(): null {
+  return null;
+}

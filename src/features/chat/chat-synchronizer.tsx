@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ChatSynchronizer(): null {
+  return null;
+}

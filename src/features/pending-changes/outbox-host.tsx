@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export function OutboxHost({ children }: PropsWithChildren): ReactNode {
+  return children;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function useOpenRequestCount(): number | undefined {
+  return undefined;
+}

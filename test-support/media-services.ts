@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { MediaServices } from '@/services/media-services';
+
+export function createTestMediaServices(): MediaServices {
+  return {};
+}
