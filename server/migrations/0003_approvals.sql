@@ -18,6 +18,11 @@ CREATE TABLE approvals (
     version INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
     decided_at INTEGER,
+    -- When the SLA job next looks at the approval; NULL once closed or fully alerted.
+    sla_alert_at INTEGER,
+    -- NULL once closed, and once the system has escalated the current step.
+    escalates_at INTEGER,
+    source_message_id BLOB,
     summary TEXT NOT NULL,
     UNIQUE (workspace_id, number)
 ) STRICT;
@@ -25,6 +30,18 @@ CREATE TABLE approvals (
 CREATE INDEX approvals_by_requester ON approvals (workspace_id, requester_id, number);
 CREATE UNIQUE INDEX approvals_by_previous ON approvals (previous_approval_id)
 WHERE previous_approval_id IS NOT NULL;
+CREATE INDEX approvals_by_source_message ON approvals (source_message_id)
+WHERE source_message_id IS NOT NULL;
+CREATE INDEX approvals_by_sla_alert_time ON approvals (sla_alert_at) WHERE sla_alert_at IS NOT NULL;
+CREATE INDEX approvals_by_escalation_time ON approvals (escalates_at) WHERE escalates_at IS NOT NULL;
+
+-- The team queues. The trailing columns let a page skip other teams' rows inside the index.
+CREATE INDEX open_approvals_by_deadline ON approvals (
+    workspace_id, status, deadline, id, requester_id, owner_id, escalated_to_id
+) WHERE decided_at IS NULL;
+CREATE INDEX closed_approvals_by_decision_time ON approvals (
+    workspace_id, decided_at, id, requester_id, owner_id, escalated_to_id
+) WHERE decided_at IS NOT NULL;
 
 CREATE TABLE approval_steps (
     approval_id BLOB NOT NULL REFERENCES approvals (id),
@@ -42,6 +59,8 @@ CREATE TABLE approval_participants (
     queue TEXT CHECK (queue IN ('pending', 'escalated', 'decided')),
     -- Ascending: the deadline in open queues, the negated decision time in 'decided'.
     sort_key INTEGER NOT NULL,
+    -- The latest SLA stage that this user was alerted to.
+    alerted_sla_stage TEXT,
     PRIMARY KEY (approval_id, user_id)
 ) STRICT, WITHOUT ROWID;
 
@@ -58,7 +77,10 @@ CREATE TABLE decision_events (
         action IN ('created', 'approved', 'rejected', 'changes_requested', 'escalated', 'reassigned', 'commented', 'withdrawn')
     ),
     step_number INTEGER NOT NULL,
+    source_user_id BLOB REFERENCES users (id),
     target_user_id BLOB REFERENCES users (id),
+    -- NULL when the actor chose the transfer.
+    transfer_cause TEXT CHECK (transfer_cause IN ('absence', 'deactivation', 'overdue')),
     comment TEXT,
     at INTEGER NOT NULL
 ) STRICT;
