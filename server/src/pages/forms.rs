@@ -1,0 +1,54 @@
+use askama::Template;
+use axum::extract::{FromRequest, Request};
+use axum::http::StatusCode;
+use axum::response::IntoResponse;
+use axum_extra::extract::Form;
+use serde::de::DeserializeOwned;
+
+use super::{PageError, PageResult, render_page};
+use crate::error::{ApiError, ErrorCode};
+
+/// A URL-encoded form. Repeated names fill a `Vec`, and an empty value is `None`.
+pub struct PageForm<T>(pub T);
+
+impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for PageForm<T> {
+    type Rejection = PageError;
+
+    async fn from_request(request: Request, state: &S) -> Result<Self, PageError> {
+        let Form(value) = Form::from_request(request, state).await.map_err(|rejection| {
+            if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
+                ApiError::new(ErrorCode::PayloadTooLarge, "That’s too much to send at once.")
+            } else {
+                ApiError::invalid_field("body", "The form couldn’t be read. Go back and try again.")
+            }
+        })?;
+        Ok(Self(value))
+    }
+}
+
+/// The refusal that a form shows when it is rendered again. The default has none.
+#[derive(Clone, Default)]
+pub struct FormErrors(Option<ApiError>);
+
+impl From<ApiError> for FormErrors {
+    fn from(error: ApiError) -> Self {
+        Self(Some(error))
+    }
+}
+
+impl FormErrors {
+    pub fn get_message(&self, field: impl AsRef<str>) -> Option<&str> {
+        self.0.as_ref()?.0.field_errors.get(field.as_ref()).map(String::as_str)
+    }
+
+    /// Returns the message for the top of the form.
+    pub fn get_summary(&self) -> Option<&str> {
+        self.0.as_ref().map(|error| error.0.message.as_str())
+    }
+
+    /// Renders `template` with the HTTP status of the refusal, or 200 without one.
+    pub fn render_page(&self, template: &impl Template) -> PageResult {
+        let status = self.0.as_ref().map_or(StatusCode::OK, |error| error.0.code.to_status());
+        Ok((status, render_page(template)?).into_response())
+    }
+}
