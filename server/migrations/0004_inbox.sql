@@ -16,6 +16,9 @@ CREATE TABLE inbox_items (
     due_at INTEGER,
     read_at INTEGER,
     snoozed_until INTEGER,
+    -- When an urgent item is mailed, unless it is read by then.
+    mail_due_at INTEGER,
+    is_mailed INTEGER NOT NULL DEFAULT FALSE,
     created_at INTEGER NOT NULL,
     resolved_at INTEGER
 ) STRICT;
@@ -28,3 +31,5 @@ CREATE INDEX inbox_items_by_snooze ON inbox_items (snoozed_until)
 WHERE resolved_at IS NULL AND snoozed_until IS NOT NULL;
 CREATE INDEX informational_inbox_items_by_read_time ON inbox_items (read_at)
 WHERE resolved_at IS NULL AND read_at IS NOT NULL AND reason IN ('mention', 'updated');
+CREATE INDEX inbox_items_by_mail_due_time ON inbox_items (mail_due_at)
+WHERE resolved_at IS NULL AND mail_due_at IS NOT NULL;

@@ -4,9 +4,10 @@ use axum::extract::{ConnectInfo, Request, State};
 use axum::http::StatusCode;
 use axum::middleware::{self, Next};
 use axum::response::Response;
-use axum::routing::post;
+use axum::routing::{get, post};
 use axum::{Json, Router};
 use chrono::TimeDelta;
+use countersign::delivery::{Mail, Push};
 use countersign::error::{ApiError, ApiResult};
 use serde::Deserialize;
 
@@ -17,6 +18,8 @@ pub fn build_router(server: DevelopmentServer) -> Router {
     Router::new()
         .route("/dev/workspaces", post(create_workspace))
         .route("/dev/clock", post(set_clock))
+        .route("/dev/pushes", get(list_pushes))
+        .route("/dev/mail", get(list_mail))
         .route_layer(middleware::from_fn(require_loopback))
         .with_state(server)
 }
@@ -52,4 +55,12 @@ async fn set_clock(
     server.clock.set_offset(TimeDelta::seconds(input.offset_seconds.into()));
     server.run_due_jobs().await;
     StatusCode::NO_CONTENT
+}
+
+async fn list_pushes(State(server): State<DevelopmentServer>) -> Json<Vec<Push>> {
+    Json(server.push_sender.list_pushes())
+}
+
+async fn list_mail(State(server): State<DevelopmentServer>) -> Json<Vec<Mail>> {
+    Json(server.mailer.list_mail())
 }

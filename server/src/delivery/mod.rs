@@ -1,21 +1,17 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-#[derive(Clone, clap::Args)]
-pub struct DeliverySettings {}
-// SCAFFOLD
-#[derive(Default)]
-pub struct Senders {}
-impl Senders {
-    pub fn from_settings(_: &DeliverySettings) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-}
-pub async fn deliver_due_pushes(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
-pub async fn deliver_due_mail(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+//! Pushes and mail: written to an outbox with the change that causes them, and sent afterwards.
+
+mod categories;
+mod device_tokens;
+mod mail;
+mod outbox;
+mod push;
+mod relay;
+mod routes;
+mod senders;
+mod smtp;
+
+pub use mail::{Mail, Mailer, deliver_due_mail, enqueue_mail};
+pub use outbox::{Channel, FailingDeliveries, list_failing_deliveries};
+pub use push::{Push, PushPayload, PushReceipt, PushSender, deliver_due_pushes, enqueue_push};
+pub use routes::build_router;
+pub use senders::{DeliverySettings, Senders};

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::model::{InboxItem, InboxItemPatch};
 use super::notifications::emit_item_changed;
-use super::queries;
+use super::{queries, urgent_mail};
 use crate::auth::Actor;
 use crate::database::{Origin, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
@@ -45,8 +45,13 @@ pub async fn mark_all_read(state: &AppState, actor: &Actor) -> ApiResult<()> {
     transaction.commit_without_audit_entry().await
 }
 
-/// Returns snoozed items that are due as unread, and resolves informational items read long ago.
 pub async fn run_due_jobs(state: &AppState) -> ApiResult<()> {
+    expire_markers(state).await?;
+    urgent_mail::enqueue_due_mail(state).await
+}
+
+/// Returns snoozed items that are due as unread, and resolves informational items read long ago.
+async fn expire_markers(state: &AppState) -> ApiResult<()> {
     let mut transaction = WriteTransaction::begin(state, Origin::maintenance()).await?;
     let now = transaction.now;
     let mut items = queries::end_due_snoozes(&mut transaction, now).await?;

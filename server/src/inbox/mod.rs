@@ -5,6 +5,7 @@ mod model;
 mod notifications;
 mod queries;
 mod routes;
+mod urgent_mail;
 
 pub use commands::run_due_jobs;
 pub use model::{InboxCause, InboxReason, InboxTarget};

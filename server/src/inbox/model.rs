@@ -4,6 +4,7 @@ use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::delivery::PushPayload;
 use crate::money::Money;
 use crate::records::{RecordReference, RecordType};
 use crate::timestamp::Timestamp;
@@ -34,6 +35,20 @@ impl InboxReason {
 
     pub fn needs_decision(self) -> bool {
         matches!(self, Self::ApprovalNeeded | Self::Escalated)
+    }
+
+    /// The title of a push and the start of a mail's subject. It holds no text of the record.
+    pub fn get_alert_title(self) -> &'static str {
+        match self {
+            Self::Updated => "There’s an update for you",
+            Self::Mention => "You were mentioned",
+            Self::Assigned => "Assigned to you",
+            Self::ApprovalNeeded => "Your approval is needed",
+            Self::SlaRisk => "SLA at risk",
+            Self::SlaBreached => "SLA breached",
+            Self::Blocker => "A task is blocked",
+            Self::Escalated => "Escalated to you",
+        }
     }
 
     /// `context` is the line that the row shows beside the reason, such as a blocker's explanation.
@@ -86,6 +101,15 @@ pub struct InboxItem {
     #[schema(required)]
     pub snoozed_until: Option<Timestamp>,
     pub created_at: Timestamp,
+}
+
+/// The payload of `inbox:new`.
+#[derive(Serialize)]
+pub struct NewItemEvent {
+    #[serde(flatten)]
+    pub item: InboxItem,
+    /// What the running app announces; null for the user's own action or a muted category.
+    pub alert: Option<PushPayload>,
 }
 
 /// Every count but `snoozedCount` leaves snoozed items out.

@@ -4,9 +4,10 @@ use std::collections::BTreeSet;
 
 use uuid::Uuid;
 
-use super::model::{InboxCause, InboxReason, InboxTarget};
+use super::model::{InboxCause, InboxReason, InboxTarget, NewItemEvent};
 use super::queries::{self, CauseSummary};
 use crate::database::WriteTransaction;
+use crate::delivery;
 use crate::records::RecordType;
 
 /// Adds `cause` to the item for `target` of each user but the one who acted.
@@ -23,6 +24,7 @@ pub async fn notify_users(
 }
 
 /// Adds `cause` to each user's item for `target`, which becomes unread and ends its snooze.
+/// Everyone but the user who acted also gets a push.
 pub async fn notify_users_including_actor(
     transaction: &mut WriteTransaction,
     user_ids: &[Uuid],
@@ -42,7 +44,9 @@ pub async fn notify_users_including_actor(
         let summary = CauseSummary::from_causes(causes).expect("causes holds the added cause");
         let item =
             queries::upsert_item(transaction, workspace_id, user_id, target, &summary, now).await?;
-        transaction.emit_event(vec![user_id], "inbox:new", &item);
+        let alert =
+            delivery::enqueue_push(transaction, user_id, cause.reason, target.record).await?;
+        transaction.emit_event(vec![user_id], "inbox:new", &NewItemEvent { item, alert });
     }
     Ok(())
 }

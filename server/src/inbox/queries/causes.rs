@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::{ChangedItem, query_inbox_items};
 use crate::inbox::model::{InboxCause, InboxItem, InboxTarget, truncate_preview};
+use crate::inbox::urgent_mail::URGENT_MAIL_DELAY;
 use crate::timestamp::Timestamp;
 
 pub struct OpenItem {
@@ -58,20 +59,26 @@ pub async fn upsert_item(
     now: Timestamp,
 ) -> sqlx::Result<InboxItem> {
     let (id, title) = (Uuid::now_v7(), truncate_preview(&target.title));
+    let mail_due_at = summary.is_urgent.then_some(now + URGENT_MAIL_DELAY);
     query_inbox_items!(
         "INSERT INTO inbox_items (id, workspace_id, user_id, target_type, target_id, title, amount, due_at,
-            causes, reason, context, is_urgent, needs_decision, created_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+            causes, reason, context, is_urgent, needs_decision, mail_due_at, created_at)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
          ON CONFLICT (target_id, user_id) WHERE resolved_at IS NULL DO UPDATE SET
             title = excluded.title, amount = excluded.amount, due_at = excluded.due_at,
             causes = excluded.causes, reason = excluded.reason, context = excluded.context,
             is_urgent = excluded.is_urgent, needs_decision = excluded.needs_decision,
+            mail_due_at = CASE
+                WHEN is_mailed THEN NULL
+                WHEN read_at IS NULL THEN coalesce(mail_due_at, excluded.mail_due_at)
+                ELSE excluded.mail_due_at
+            END,
             created_at = excluded.created_at, read_at = NULL, snoozed_until = NULL
          RETURNING",
         "",
         id, workspace_id, user_id, target.record.record_type, target.record.id, title, target.amount,
         target.due_at, summary.causes, summary.most_urgent.reason, summary.most_urgent.context,
-        summary.is_urgent, summary.needs_decision, now
+        summary.is_urgent, summary.needs_decision, mail_due_at, now
     )
     .fetch_one(connection)
     .await

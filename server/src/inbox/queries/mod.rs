@@ -1,8 +1,10 @@
 mod causes;
 mod items;
+mod mail;
 
 pub use causes::*;
 pub use items::*;
+pub use mail::*;
 use uuid::Uuid;
 
 /// An item that a statement changed, and whose inbox it is in.
