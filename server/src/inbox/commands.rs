@@ -45,6 +45,21 @@ pub async fn mark_all_read(state: &AppState, actor: &Actor) -> ApiResult<()> {
     transaction.commit_without_audit_entry().await
 }
 
+/// Marks the open item of `user_id` for `target_id` as read, if there is one.
+pub async fn mark_target_read(
+    transaction: &mut WriteTransaction,
+    user_id: Uuid,
+    target_id: Uuid,
+) -> sqlx::Result<()> {
+    let (workspace_id, now) = (transaction.origin.workspace_id, transaction.now);
+    let item_id =
+        queries::mark_target_read(transaction, workspace_id, user_id, target_id, now).await?;
+    if let Some(item_id) = item_id {
+        emit_item_changed(transaction, user_id, item_id);
+    }
+    Ok(())
+}
+
 pub async fn run_due_jobs(state: &AppState) -> ApiResult<()> {
     expire_markers(state).await?;
     urgent_mail::enqueue_due_mail(state).await

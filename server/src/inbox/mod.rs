@@ -7,7 +7,7 @@ mod queries;
 mod routes;
 mod urgent_mail;
 
-pub use commands::run_due_jobs;
+pub use commands::{mark_target_read, run_due_jobs};
 pub use model::{InboxCause, InboxReason, InboxTarget};
 pub use notifications::{
     notify_users, notify_users_including_actor, resolve_causes, resolve_target, update_target,

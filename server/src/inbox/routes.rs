@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::model::{InboxCounts, InboxItem, InboxItemPatch, InboxParameters};
 use super::{commands, queries};
 use crate::auth::Actor;
+use crate::database::WriteTransaction;
 use crate::error::ApiResult;
 use crate::extract::{PathParameters, QueryParameters, ValidJson};
 use crate::pagination::{Page, Pagination};
@@ -18,6 +19,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(list_inbox_items))
         .routes(routes!(count_inbox_items))
         .routes(routes!(mark_inbox_read))
+        .routes(routes!(mark_inbox_target_read))
         .routes(routes!(update_inbox_item))
 }
 
@@ -59,6 +61,19 @@ async fn count_inbox_items(
 #[utoipa::path(post, path = "/inbox/read-all", responses((status = NO_CONTENT)))]
 async fn mark_inbox_read(State(state): State<AppState>, actor: Actor) -> ApiResult<StatusCode> {
     commands::mark_all_read(&state, &actor).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Marks the caller's item for the record `id` as read, if they have one.
+#[utoipa::path(post, path = "/inbox/targets/{id}/read", params(("id" = Uuid, Path)), responses((status = NO_CONTENT)))]
+async fn mark_inbox_target_read(
+    State(state): State<AppState>,
+    actor: Actor,
+    PathParameters(id): PathParameters<Uuid>,
+) -> ApiResult<StatusCode> {
+    let mut transaction = WriteTransaction::begin(&state, actor.to_origin()).await?;
+    commands::mark_target_read(&mut transaction, actor.user_id, id).await?;
+    transaction.commit_without_audit_entry().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

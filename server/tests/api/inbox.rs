@@ -5,7 +5,9 @@ use crate::approvals::{
     build_approval_input, create_approval, decide_approval, escalate_approval, post_action,
 };
 use crate::authorization::Rule;
-use crate::support::{TestApp, TestClient, assert_uses_index_without_sort, get_id, pluck_field};
+use crate::support::{
+    TestApp, TestClient, TestResponse, assert_uses_index_without_sort, get_id, pluck_field,
+};
 
 pub fn list_authorization_rules() -> Vec<Rule> {
     vec![
@@ -14,11 +16,18 @@ pub fn list_authorization_rules() -> Vec<Rule> {
         Rule::new("POST /inbox/read-all", [204; 6], async |_, caller| {
             caller.post("/inbox/read-all", json!({})).await
         }),
+        Rule::new("POST /inbox/targets/{id}/read", [204; 6], async |app, caller| {
+            mark_target_read(caller, &create_approval(app, json!({})).await).await
+        }),
         Rule::new("PATCH /inbox/{id}", [404, 200, 404, 404, 404, 404], async |app, caller| {
             create_approval(app, json!({})).await;
             caller.patch(&get_first_item_path(&app.approver).await, json!({ "read": true })).await
         }),
     ]
+}
+
+async fn mark_target_read(client: &TestClient, target: &Value) -> TestResponse {
+    client.post(&format!("/inbox/targets/{}/read", get_id(target)), json!({})).await
 }
 
 async fn get_first_item_path(client: &TestClient) -> String {
@@ -160,4 +169,14 @@ async fn informational_item_leaves_seven_days_after_being_read() {
 #[tokio::test]
 async fn inbox_query_uses_an_index_without_a_sort() {
     assert_uses_index_without_sort(&TestApp::start().await, "ORDER BY is_urgent DESC").await;
+}
+
+#[tokio::test]
+async fn marking_a_target_read_changes_only_the_callers_item() {
+    let app = TestApp::start().await;
+    let approval = create_approval(&app, json!({})).await;
+    mark_target_read(&app.manager, &approval).await.expect_success();
+    assert_eq!(pluck_field(&app.approver.list("/inbox").await, "read"), [false]);
+    mark_target_read(&app.approver, &approval).await.expect_success();
+    assert_eq!(pluck_field(&app.approver.list("/inbox").await, "read"), [true]);
 }

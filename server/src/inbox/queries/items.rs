@@ -117,6 +117,26 @@ pub async fn mark_all_read(
     .await
 }
 
+pub async fn mark_target_read(
+    connection: &mut SqliteConnection,
+    workspace_id: Uuid,
+    user_id: Uuid,
+    target_id: Uuid,
+    now: Timestamp,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        r#"UPDATE inbox_items SET read_at = ?
+        WHERE target_id = ? AND user_id = ? AND workspace_id = ? AND resolved_at IS NULL AND read_at IS NULL
+        RETURNING id AS "id!: Uuid""#,
+        now,
+        target_id,
+        user_id,
+        workspace_id
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 pub async fn end_due_snoozes(
     connection: &mut SqliteConnection,
     now: Timestamp,
