@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   type QueryKey,
+  type QueryMeta,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -14,19 +15,26 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<Item>(options: {
+type PagedQueryOptions<Item> = {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
-}): PagedQuery<Item> {
+  staleTime?: number;
+  gcTime?: number;
+  meta?: QueryMeta;
+};
+
+export function usePagedQuery<Item>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
-    queryKey: options.queryKey,
+    ...options,
     // The empty string stands for the first page, since `undefined` does not survive persistence.
-    queryFn: ({ pageParam }) => options.fetchPage(pageParam || undefined),
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
-    enabled: options.enabled,
   });
 }
 

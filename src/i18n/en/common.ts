@@ -8,6 +8,7 @@ export const common = {
   moreActions: 'More actions',
   new: 'New',
   optionalLabel: '{{label}} (optional)',
+  previousValue: 'Previous value',
   remove: 'Remove {{name}}',
   retry: 'Try again',
   save: 'Save',
