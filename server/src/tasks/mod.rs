@@ -1,11 +1,15 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn list_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Tasks: work with one assignee and an optional due time, its comments and its history.
+
+mod commands;
+mod detail;
+mod history;
+mod input;
+mod model;
+mod policy;
+mod queries;
+mod routes;
+
+pub use commands::{RoutineTask, create_routine_task, hand_over_open_work};
+pub use model::{TaskPriority, TaskStatus};
+pub use queries::{list_open_work_titles, list_viewer_ids};
+pub use routes::build_router;
