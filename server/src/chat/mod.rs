@@ -1,18 +1,13 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn list_member_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
-// SCAFFOLD
-pub async fn list_message_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Chat: channels and direct conversations, their messages and read state.
+
+mod commands;
+mod detail;
+mod input;
+mod mentions;
+mod model;
+mod queries;
+mod routes;
+
+pub use detail::require_visible_message;
+pub use queries::{list_member_ids, list_message_viewer_ids};
+pub use routes::build_router;

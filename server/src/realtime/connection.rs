@@ -1,12 +1,12 @@
 //! Authenticates a connecting socket and joins it to its rooms.
 
 use serde::Deserialize;
-use socketioxide::extract::{SocketRef, TryData};
+use socketioxide::extract::{Extension, SocketRef, TryData};
 use socketioxide::handler::ConnectHandler;
 use socketioxide::layer::SocketIoLayer;
 
 use super::Room;
-use crate::auth;
+use crate::auth::{self, Actor};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -21,7 +21,11 @@ pub fn build_layer(state: &AppState) -> SocketIoLayer {
         let handshake = handshake.map_err(|_| ApiError::unauthorized("auth.token is missing"))?;
         admit_socket(&middleware_state, &socket, &handshake.token).await
     };
-    state.realtime.io.ns("/", (async || {}).with(authenticate));
+    let handler_state = state.clone();
+    let handle_connect = move |socket: SocketRef, Extension(actor): Extension<Actor>| async move {
+        track_presence(handler_state, &socket, actor);
+    };
+    state.realtime.io.ns("/", handle_connect.with(authenticate));
     state.realtime.layer.clone()
 }
 
@@ -37,4 +41,12 @@ async fn admit_socket(state: &AppState, socket: &SocketRef, access_token: &str) 
     socket.join(rooms.map(Room::to_name));
     socket.extensions.insert(actor);
     Ok(())
+}
+
+fn track_presence(state: AppState, socket: &SocketRef, actor: Actor) {
+    let (disconnect_state, disconnect_actor) = (state.clone(), actor.clone());
+    socket.on_disconnect(move || async move {
+        disconnect_state.realtime.emit_presence(&disconnect_actor);
+    });
+    state.realtime.emit_presence(&actor);
 }

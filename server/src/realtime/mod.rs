@@ -1,7 +1,10 @@
-//! Socket.IO. Events are hints that the app follows with a fetch, so a lost one loses no data.
+//! Socket.IO. The app fetches again whenever it connects, so a lost event loses no data.
 
 mod connection;
 mod events;
+mod presence;
+
+use std::sync::Mutex;
 
 use serde::Serialize;
 use socketioxide::SocketIo;
@@ -11,6 +14,7 @@ use uuid::Uuid;
 
 pub use connection::build_layer;
 pub use events::{RealtimeEvent, publish_events};
+pub use presence::build_presence_router;
 
 use crate::auth::Actor;
 use crate::timestamp::Timestamp;
@@ -38,6 +42,7 @@ impl Room {
 pub struct Realtime {
     io: SocketIo,
     layer: SocketIoLayer,
+    presence_lock: Mutex<()>,
 }
 
 impl Default for Realtime {
@@ -46,7 +51,7 @@ impl Default for Realtime {
             .max_payload(MAXIMUM_INCOMING_BYTES as u64)
             .ws_max_message_size(MAXIMUM_INCOMING_BYTES)
             .build_layer();
-        Self { io, layer }
+        Self { io, layer, presence_lock: Mutex::default() }
     }
 }
 
@@ -75,7 +80,9 @@ impl Realtime {
 
     pub fn list_sockets(&self, room: Room) -> Vec<SocketRef> {
         // The namespace does not exist in command-line processes, which build no router.
-        self.io.of("/").map(|namespace| namespace.to(room.to_name()).sockets()).unwrap_or_default()
+        let sockets = self.io.of("/").map(|namespace| namespace.to(room.to_name()).sockets());
+        // A socket is in its rooms shortly before it connects and after it disconnects.
+        sockets.into_iter().flatten().filter(|socket| socket.connected()).collect()
     }
 
     pub fn disconnect_expired_sockets(&self, now: Timestamp) {

@@ -72,3 +72,33 @@ async fn disabling_mobile_access_closes_the_socket() {
     set_mobile_access(app.get_state(), Origin::system(app.workspace_id), false).await.unwrap();
     socket.assert_disconnected().await;
 }
+
+#[tokio::test]
+async fn presence_follows_a_members_socket() {
+    let app = TestApp::start().await;
+    let mut observer_socket = app.admin.connect_socket().await.unwrap();
+    let member_socket = app.member.connect_socket().await.unwrap();
+    observer_socket.receive_presence(&app.member, true).await;
+    drop(member_socket);
+    observer_socket.receive_presence(&app.member, false).await;
+}
+
+#[tokio::test]
+async fn member_stays_online_until_their_last_socket_closes() {
+    let app = TestApp::start().await;
+    let mut first_socket = app.member.connect_socket().await.unwrap();
+    first_socket.receive_presence(&app.member, true).await;
+    let second_socket = app.member.connect_socket().await.unwrap();
+    first_socket.receive_presence(&app.member, true).await;
+    drop(second_socket);
+    first_socket.receive_presence(&app.member, true).await;
+}
+
+#[tokio::test]
+async fn presence_lists_only_the_callers_workspace() {
+    let app = TestApp::start().await;
+    let _member_socket = app.member.connect_socket().await.unwrap();
+    let _outsider_socket = app.outsider.connect_socket().await.unwrap();
+    let presence = app.admin.get("/presence").await.expect_success();
+    assert_eq!(presence["onlineUserIds"], json!([app.member.user_id]));
+}

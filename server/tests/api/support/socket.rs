@@ -55,6 +55,16 @@ impl TestSocket {
         serde_json::from_str(&packet[2..]).unwrap()
     }
 
+    /// Waits for the `presence` event that reports `client` as online or offline.
+    pub async fn receive_presence(&mut self, client: &TestClient, is_online: bool) {
+        let expected = json!(["presence", { "userId": client.user_id, "isOnline": is_online }]);
+        let is_expected = |packet: &str| {
+            let event = packet.strip_prefix("42").and_then(|text| serde_json::from_str(text).ok());
+            event.is_some_and(|event: Value| event == expected)
+        };
+        self.receive_packet(is_expected).await.expect("socket closed before presence arrived");
+    }
+
     /// Panics unless the server disconnects the socket.
     pub async fn assert_disconnected(&mut self) {
         self.receive_packet(|packet| packet.starts_with("41")).await;

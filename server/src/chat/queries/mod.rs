@@ -1,0 +1,7 @@
+mod conversations;
+mod members;
+mod messages;
+
+pub use conversations::*;
+pub use members::*;
+pub use messages::*;
