@@ -1,15 +1,22 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
-// SCAFFOLD
-pub async fn list_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Service requests: a form of a workspace-defined type, handled by a team within an SLA.
+
+mod commands;
+mod detail;
+mod input;
+mod lists;
+mod model;
+mod notifications;
+mod policy;
+mod queries;
+mod routes;
+mod sla_alerts;
+mod types;
+
+pub use commands::hand_over_open_work;
+pub use queries::{list_open_work_titles, list_unactionable_titles, list_viewer_ids};
+pub use routes::build_router;
+pub use sla_alerts::run_due_jobs;
+pub use types::{
+    FieldDefinition, FieldType, RequestType, RequestTypeInput, create_request_type,
+    get_request_type, list_request_types, update_request_type,
+};
