@@ -1,6 +1,9 @@
-// SCAFFOLD
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
-export function OutboxHost({ children }: PropsWithChildren): ReactNode {
-  return children;
+import { OutboxProvider } from '@/outbox/outbox-context';
+
+import { OUTBOX_HANDLERS } from './outbox-handlers';
+
+export function OutboxHost({ children }: PropsWithChildren): ReactElement {
+  return <OutboxProvider handlers={OUTBOX_HANDLERS}>{children}</OutboxProvider>;
 }

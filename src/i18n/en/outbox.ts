@@ -1,2 +1,31 @@
-// SCAFFOLD
-export const outbox = {} as const;
+export const outbox = {
+  title: 'Pending changes',
+  count_one: '{{count}} change on this phone',
+  count_other: '{{count}} changes on this phone',
+  queued: 'Queued',
+  notSaved: 'Not saved',
+  edit: 'Edit',
+  review: 'Review',
+  discard: 'Discard',
+  full: 'This phone can’t hold more unsent changes. Reconnect to send them, then try again.',
+  tooLarge: 'That’s too large for the server.',
+  banner: {
+    offline_one: '{{count}} change will send when you’re back',
+    offline_other: '{{count}} changes will send when you’re back',
+    refused_one: '{{count}} change needs your attention',
+    refused_other: '{{count}} changes need your attention',
+    retryingLabel: 'Still trying',
+    retrying_one: '{{count}} change is waiting to send',
+    retrying_other: '{{count}} changes are waiting to send',
+    hint: 'Opens your pending changes',
+  },
+  empty: {
+    title: 'Everything is sent',
+    hint: 'Tasks and messages that you change offline wait here until you’re back online.',
+  },
+  confirmDiscard: {
+    title: 'Discard this change?',
+    message: 'It hasn’t been saved, and can’t be brought back.',
+    cancel: 'Keep it',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import type { OutboxHandler } from '@/outbox/outbox-entry';
+
+export const OUTBOX_HANDLERS: OutboxHandler[] = [];
