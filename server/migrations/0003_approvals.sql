@@ -18,7 +18,8 @@ CREATE TABLE approvals (
     version INTEGER NOT NULL,
     created_at INTEGER NOT NULL,
     decided_at INTEGER,
-    -- When the SLA job next looks at the approval; NULL once closed or fully alerted.
+    alerted_sla_stage TEXT,
+    -- The time after which the next SLA stage begins; NULL once closed or breached.
     sla_alert_at INTEGER,
     -- NULL once closed, and once the system has escalated the current step.
     escalates_at INTEGER,

@@ -1,6 +1,9 @@
 -- How long after its deadline the system escalates an approval.
 ALTER TABLE workspaces ADD COLUMN escalation_delay_hours INTEGER NOT NULL DEFAULT 24;
 
+-- Admins receive the escalations that no manager can take.
+CREATE INDEX active_admins ON memberships (workspace_id, created_at) WHERE role = 'admin' AND is_active;
+
 -- A member's current or next absence.
 CREATE TABLE absences (
     workspace_id BLOB NOT NULL,

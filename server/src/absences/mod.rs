@@ -1,8 +1,9 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+//! An approver's time away, during which a delegate receives their approvals.
+
+mod commands;
+mod model;
+mod queries;
+mod routes;
+
+pub use commands::{find_present_delegate, run_due_jobs};
+pub use routes::build_router;

@@ -3,10 +3,11 @@
 use sqlx::SqliteConnection;
 use uuid::Uuid;
 
-use super::model::ApprovalDetail;
+use super::model::{Approval, ApprovalDetail};
 use super::{policy, queries};
 use crate::auth::Actor;
 use crate::error::ApiResult;
+use crate::members::{self, Permission};
 use crate::records::{self, RecordType};
 
 /// Fails with 404 outside the actor's workspace, and with 403 when they may not read it.
@@ -35,6 +36,26 @@ pub async fn load_detail(
     id: Uuid,
 ) -> sqlx::Result<ApprovalDetail> {
     let mut detail = queries::get_detail(connection, id).await?;
-    detail.allowed_actions = policy::list_allowed_actions(actor, &detail);
+    let is_managed = is_managed_by(connection, actor, &detail.approval).await?;
+    detail.allowed_actions = policy::list_allowed_actions(actor, &detail, is_managed);
     Ok(detail)
+}
+
+async fn is_managed_by(
+    connection: &mut SqliteConnection,
+    actor: &Actor,
+    approval: &Approval,
+) -> sqlx::Result<bool> {
+    if actor.has_permission(Permission::ManageAllRecords) {
+        return Ok(true);
+    }
+    if !actor.has_permission(Permission::ManageTeamRecords) {
+        return Ok(false);
+    }
+    for user_id in approval.list_decider_ids().into_iter().chain([approval.requester_id]) {
+        if members::is_team_member(connection, actor.workspace_id, actor.user_id, user_id).await? {
+            return Ok(true);
+        }
+    }
+    Ok(false)
 }

@@ -7,12 +7,13 @@ use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::model::ApprovalQueue;
+use super::model::{ApprovalQueue, ApprovalScope};
 use crate::money::Money;
 use crate::text::{ClientId, Comment, LongText, Reason, Title};
 use crate::timestamp::Timestamp;
 
 const MAXIMUM_STEP_COUNT: usize = 5;
+const MAXIMUM_BULK_APPROVAL_COUNT: usize = 50;
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -20,6 +21,15 @@ pub struct QueueParameters {
     /// Defaults to `pending`.
     #[param(inline)]
     pub state: Option<ApprovalQueue>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ScopeParameters {
+    /// `mine` (the default) or, for those who may read them, the `team`'s approvals.
+    #[serde(default)]
+    #[param(inline, required = false)]
+    pub scope: ApprovalScope,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -42,6 +52,9 @@ pub struct NewApproval {
     /// The caller's approval with status `changes_requested` that this one revises.
     #[garde(skip)]
     pub previous_approval_id: Option<Uuid>,
+    /// A chat message that the caller may read. Defaults to that of the previous approval.
+    #[garde(skip)]
+    pub source_message_id: Option<Uuid>,
 }
 
 fn validate_approver_ids(approver_ids: &[Uuid], _: &()) -> garde::Result {
@@ -86,6 +99,30 @@ fn validate_decision_comment(
         }
         Ok(())
     }
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct ApprovalVersion {
+    pub id: Uuid,
+    pub version: i64,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct BulkApprovalInput {
+    #[garde(dive)]
+    pub client_id: ClientId,
+    #[garde(custom(validate_bulk_approval_count))]
+    #[schema(min_items = 1, max_items = 50)]
+    pub approvals: Vec<ApprovalVersion>,
+}
+
+fn validate_bulk_approval_count(approvals: &[ApprovalVersion], _: &()) -> garde::Result {
+    if !(1..=MAXIMUM_BULK_APPROVAL_COUNT).contains(&approvals.len()) {
+        let message = format!("Select 1 to {MAXIMUM_BULK_APPROVAL_COUNT} approvals.");
+        return Err(garde::Error::new(message));
+    }
+    Ok(())
 }
 
 /// Passes an approval to another approver.

@@ -2,15 +2,23 @@
 
 mod commands;
 mod detail;
+mod escalation_delay;
 mod input;
+mod jobs;
 mod model;
 mod policy;
 mod queries;
 mod routes;
+mod sla_alerts;
+mod trail;
 
-pub use queries::list_viewer_ids;
+pub use commands::{delegate_open_approvals, hand_over_open_work, require_approver};
+pub use escalation_delay::set_escalation_delay_hours;
+pub use jobs::run_due_jobs;
+pub use queries::{
+    get_escalation_delay_hours, list_open_work_titles, list_unactionable_titles, list_viewer_ids,
+};
 pub use routes::build_router;
-// SCAFFOLD
-pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+
+/// How many approvals a job changes in one transaction, during which other writes wait.
+const BATCH_SIZE: u16 = 50;

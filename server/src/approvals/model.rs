@@ -3,9 +3,11 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::error::ErrorBody;
 use crate::inbox::InboxTarget;
 use crate::money::Money;
 use crate::records::{RecordReference, RecordType};
+use crate::sla::SlaStage;
 use crate::timestamp::Timestamp;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
@@ -35,6 +37,14 @@ pub enum ApprovalQueue {
     Decided,
 }
 
+#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ApprovalScope {
+    #[default]
+    Mine,
+    Team,
+}
+
 /// An approval as lists show it.
 #[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -61,7 +71,12 @@ pub struct Approval {
     pub created_at: Timestamp,
     #[schema(required)]
     pub decided_at: Option<Timestamp>,
+    /// When the system escalates the current step, unless it is decided first.
+    #[schema(required)]
+    pub escalates_at: Option<Timestamp>,
     pub version: i64,
+    #[serde(skip)]
+    pub alerted_sla_stage: Option<SlaStage>,
     /// The position in the list that returned this row, for its cursor.
     #[serde(skip)]
     pub sort_key: i64,
@@ -79,6 +94,15 @@ impl Approval {
             amount: self.amount.clone(),
             due_at: self.status.is_open().then_some(self.deadline),
         }
+    }
+
+    pub fn format_label(&self) -> String {
+        format!("APR-{} {}", self.number, self.subject)
+    }
+
+    /// Returns who received the current step last.
+    pub fn get_holder_id(&self) -> Uuid {
+        self.escalated_to_id.unwrap_or(self.owner_id)
     }
 
     /// Returns the owner and the escalation target; nobody once the approval is closed.
@@ -103,6 +127,7 @@ pub struct ApprovalStep {
 pub enum ApprovalAction {
     Decide,
     Escalate,
+    Reassign,
     Comment,
     Withdraw,
     Resubmit,
@@ -121,7 +146,26 @@ pub struct ApprovalDetail {
     /// The approval that revises this one.
     #[schema(required)]
     pub next_approval_id: Option<Uuid>,
+    /// The chat message that this approval was created from.
+    #[schema(required)]
+    pub source_message_id: Option<Uuid>,
     pub allowed_actions: Vec<ApprovalAction>,
+}
+
+/// Has either `approval` or `error`.
+#[derive(Serialize, ToSchema)]
+pub struct BulkApprovalResult {
+    pub id: Uuid,
+    #[schema(required)]
+    pub approval: Option<Approval>,
+    #[schema(required)]
+    pub error: Option<ErrorBody>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct BulkApprovalResponse {
+    /// In the order of the request.
+    pub results: Vec<BulkApprovalResult>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -130,62 +174,4 @@ pub struct ApprovalCounts {
     pub pending_count: i64,
     pub escalated_count: i64,
     pub overdue_count: i64,
-}
-
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(rename_all = "snake_case")]
-pub enum DecisionEventAction {
-    Created,
-    Approved,
-    Rejected,
-    ChangesRequested,
-    Escalated,
-    Reassigned,
-    Commented,
-    Withdrawn,
-}
-
-impl DecisionEventAction {
-    pub fn to_audit_action(self) -> &'static str {
-        match self {
-            Self::Created => "created",
-            Self::Approved => "approved",
-            Self::Rejected => "rejected",
-            Self::ChangesRequested => "changes_requested",
-            Self::Escalated => "escalated",
-            Self::Reassigned => "reassigned",
-            Self::Commented => "commented",
-            Self::Withdrawn => "withdrawn",
-        }
-    }
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct DecisionEvent {
-    pub id: Uuid,
-    pub action: DecisionEventAction,
-    /// Null when the system acted.
-    #[schema(required)]
-    pub actor_id: Option<Uuid>,
-    #[schema(required)]
-    pub actor_name: Option<String>,
-    /// Who received the approval, for `escalated` and `reassigned`.
-    #[schema(required)]
-    pub target_user_id: Option<Uuid>,
-    #[schema(required)]
-    pub target_user_name: Option<String>,
-    pub step_number: i64,
-    #[schema(required)]
-    pub comment: Option<String>,
-    pub at: Timestamp,
-    #[serde(skip)]
-    pub sequence: i64,
-}
-
-pub struct NewDecisionEvent<'a> {
-    pub action: DecisionEventAction,
-    pub target_user_id: Option<Uuid>,
-    pub comment: Option<&'a str>,
 }

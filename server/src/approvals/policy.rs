@@ -6,13 +6,18 @@ use super::model::{ApprovalAction, ApprovalDetail, ApprovalStatus};
 use crate::auth::Actor;
 use crate::members::Permission;
 
-pub fn list_allowed_actions(actor: &Actor, detail: &ApprovalDetail) -> Vec<ApprovalAction> {
+/// `is_managed` says whether the approval is among those that `actor` manages.
+pub fn list_allowed_actions(
+    actor: &Actor,
+    detail: &ApprovalDetail,
+    is_managed: bool,
+) -> Vec<ApprovalAction> {
     let approval = &detail.approval;
     let is_open = approval.status.is_open();
     let is_requester = approval.requester_id == actor.user_id;
     let is_decider = approval.list_decider_ids().contains(&actor.user_id);
     let can_decide = is_decider && actor.has_permission(Permission::DecideApprovals);
-    let is_current_holder = approval.escalated_to_id.unwrap_or(approval.owner_id) == actor.user_id;
+    let is_current_holder = approval.get_holder_id() == actor.user_id;
     let is_involved = is_requester
         || is_decider
         || detail.steps.iter().any(|step| step.approver_id == actor.user_id);
@@ -21,6 +26,7 @@ pub fn list_allowed_actions(actor: &Actor, detail: &ApprovalDetail) -> Vec<Appro
     [
         (ApprovalAction::Decide, can_decide),
         (ApprovalAction::Escalate, can_decide && is_current_holder),
+        (ApprovalAction::Reassign, is_open && is_managed),
         (
             ApprovalAction::Comment,
             is_open && (is_involved || actor.has_permission(Permission::ManageTeamRecords)),
@@ -41,4 +47,14 @@ pub fn list_excluded_target_ids(detail: &ApprovalDetail) -> Vec<Uuid> {
         .chain([detail.approval.requester_id])
         .chain(detail.approval.escalated_to_id)
         .collect()
+}
+
+/// A reassignment may also end an escalation, by leaving the step to its owner or to its target.
+pub fn list_excluded_reassignment_ids(detail: &ApprovalDetail) -> Vec<Uuid> {
+    let mut excluded_ids = list_excluded_target_ids(detail);
+    if detail.approval.status == ApprovalStatus::Escalated {
+        let decider_ids = detail.approval.list_decider_ids();
+        excluded_ids.retain(|id| !decider_ids.contains(id));
+    }
+    excluded_ids
 }

@@ -6,10 +6,13 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::input::{
-    ApprovalCommentInput, DecisionInput, NewApproval, QueueParameters, TransferInput,
-    WithdrawalInput,
+    ApprovalCommentInput, BulkApprovalInput, DecisionInput, NewApproval, QueueParameters,
+    ScopeParameters, TransferInput, WithdrawalInput,
 };
-use super::model::{Approval, ApprovalCounts, ApprovalDetail, ApprovalQueue, DecisionEvent};
+use super::model::{
+    Approval, ApprovalCounts, ApprovalDetail, ApprovalQueue, ApprovalScope, BulkApprovalResponse,
+};
+use super::trail::DecisionEvent;
 use super::{commands, detail, queries};
 use crate::auth::Actor;
 use crate::database::StoredResponse;
@@ -27,37 +30,58 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(get_approval))
         .routes(routes!(list_decision_events))
         .routes(routes!(decide_approval))
+        .routes(routes!(approve_in_bulk))
         .routes(routes!(escalate_approval))
+        .routes(routes!(reassign_approval))
         .routes(routes!(withdraw_approval))
         .routes(routes!(comment_on_approval))
 }
 
-/// Lists one of the caller's queues: open approvals by deadline, decided ones newest first.
-#[utoipa::path(get, path = "/approvals", params(QueueParameters, Pagination), responses((status = OK, body = Page<Approval>)))]
+fn require_scope_permission(actor: &Actor, scope: ApprovalScope) -> ApiResult<()> {
+    actor.require_permission(match scope {
+        ApprovalScope::Mine => Permission::DecideApprovals,
+        ApprovalScope::Team => Permission::ReadTeamRecords,
+    })
+}
+
+/// Lists a queue: open approvals by deadline, decided ones newest first.
+#[utoipa::path(get, path = "/approvals", params(QueueParameters, ScopeParameters, Pagination), responses((status = OK, body = Page<Approval>)))]
 async fn list_approvals(
     State(state): State<AppState>,
     actor: Actor,
     QueryParameters(parameters): QueryParameters<QueueParameters>,
+    QueryParameters(ScopeParameters { scope }): QueryParameters<ScopeParameters>,
     pagination: Pagination,
 ) -> ApiResult<Json<Page<Approval>>> {
-    actor.require_permission(Permission::DecideApprovals)?;
+    require_scope_permission(&actor, scope)?;
     let queue = parameters.state.unwrap_or(ApprovalQueue::Pending);
-    let after = pagination.decode_cursor()?.unwrap_or((i64::MIN, Uuid::nil()));
+    let (cursor, row_limit) = (pagination.decode_cursor()?, pagination.get_row_limit());
     let mut reader = state.database.acquire_reader().await?;
-    let approvals =
-        queries::list_queue(&mut reader, &actor, queue, after, pagination.get_row_limit()).await?;
+    let approvals = match scope {
+        ApprovalScope::Mine => {
+            queries::list_queue(&mut reader, &actor, queue, cursor, row_limit).await?
+        }
+        ApprovalScope::Team => {
+            queries::list_team_queue(&mut reader, &actor, queue, cursor, row_limit).await?
+        }
+    };
     Ok(Json(pagination.build_page(approvals, |approval| (approval.sort_key, approval.id))))
 }
 
-/// Counts the approvals in the caller's open queues.
-#[utoipa::path(get, path = "/approvals/counts", responses((status = OK, body = ApprovalCounts)))]
+/// Counts the approvals in the open queues.
+#[utoipa::path(get, path = "/approvals/counts", params(ScopeParameters), responses((status = OK, body = ApprovalCounts)))]
 async fn count_approvals(
     State(state): State<AppState>,
     actor: Actor,
+    QueryParameters(ScopeParameters { scope }): QueryParameters<ScopeParameters>,
 ) -> ApiResult<Json<ApprovalCounts>> {
-    actor.require_permission(Permission::DecideApprovals)?;
+    require_scope_permission(&actor, scope)?;
     let mut reader = state.database.acquire_reader().await?;
-    Ok(Json(queries::count_queues(&mut reader, &actor, state.clock.now()).await?))
+    let now = state.clock.now();
+    Ok(Json(match scope {
+        ApprovalScope::Mine => queries::count_queues(&mut reader, &actor, now).await?,
+        ApprovalScope::Team => queries::count_team_queues(&mut reader, &actor, now).await?,
+    }))
 }
 
 /// Lists the approvals that the caller asked for, newest first.
@@ -129,6 +153,20 @@ async fn decide_approval(
     commands::decide_approval(&state, &actor, id, input).await
 }
 
+/// Approves up to 50 approvals. One that is refused does not stop the others.
+#[utoipa::path(
+    post, path = "/approvals/bulk-approval",
+    request_body = BulkApprovalInput, responses((status = OK, body = BulkApprovalResponse))
+)]
+async fn approve_in_bulk(
+    State(state): State<AppState>,
+    actor: Actor,
+    ValidJson(input): ValidJson<BulkApprovalInput>,
+) -> ApiResult<StoredResponse> {
+    actor.require_permission(Permission::DecideApprovals)?;
+    commands::approve_in_bulk(&state, &actor, input).await
+}
+
 /// Lets another approver decide the current step too.
 #[utoipa::path(
     post, path = "/approvals/{id}/escalation", params(("id" = Uuid, Path)),
@@ -141,6 +179,20 @@ async fn escalate_approval(
     ValidJson(input): ValidJson<TransferInput>,
 ) -> ApiResult<StoredResponse> {
     commands::escalate_approval(&state, &actor, id, input).await
+}
+
+/// Gives the current step to another approver, and ends its escalation.
+#[utoipa::path(
+    post, path = "/approvals/{id}/reassignment", params(("id" = Uuid, Path)),
+    request_body = TransferInput, responses((status = OK, body = ApprovalDetail))
+)]
+async fn reassign_approval(
+    State(state): State<AppState>,
+    actor: Actor,
+    PathParameters(id): PathParameters<Uuid>,
+    ValidJson(input): ValidJson<TransferInput>,
+) -> ApiResult<StoredResponse> {
+    commands::reassign_approval(&state, &actor, id, input).await
 }
 
 /// Withdraws the caller's own open approval.

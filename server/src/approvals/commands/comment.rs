@@ -1,10 +1,11 @@
 use uuid::Uuid;
 
 use super::guards::load_for_action;
-use super::transition::build_audit_entry;
+use super::history::build_audit_entry;
 use crate::approvals::input::ApprovalCommentInput;
-use crate::approvals::model::{ApprovalAction, DecisionEventAction, NewDecisionEvent};
+use crate::approvals::model::ApprovalAction;
 use crate::approvals::queries;
+use crate::approvals::trail::{DecisionEventAction, NewDecisionEvent};
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse};
 use crate::error::ApiResult;
@@ -29,12 +30,9 @@ pub async fn add_comment(
         load_for_action(&mut transaction, actor, id, ApprovalAction::Comment, None).await?;
     let approval = &detail.approval;
 
-    let event = NewDecisionEvent {
-        action: DecisionEventAction::Commented,
-        target_user_id: None,
-        comment: Some(&input.comment),
-    };
-    queries::insert_event(&mut transaction, approval, &event).await?;
+    let event = NewDecisionEvent::new(approval, DecisionEventAction::Commented)
+        .with_comment(&input.comment);
+    queries::insert_event(&mut transaction, id, &event).await?;
     let mut recipient_ids = approval.list_decider_ids();
     recipient_ids.push(approval.requester_id);
     let cause = InboxReason::Updated.with_context(&input.comment);

@@ -1,22 +1,26 @@
 use uuid::Uuid;
 
+use super::delegation::delegate_absent_deciders;
 use super::guards::require_approver;
-use super::transition::{assign_deciders, build_audit_entry};
+use super::history::build_audit_entry;
+use super::transition::assign_deciders;
 use crate::approvals::detail::{load_detail, load_visible_detail};
+use crate::approvals::escalation_delay::compute_escalation_time;
 use crate::approvals::input::NewApproval;
-use crate::approvals::model::{ApprovalAction, DecisionEventAction, NewDecisionEvent};
+use crate::approvals::model::{Approval, ApprovalAction, ApprovalDetail};
 use crate::approvals::queries;
+use crate::approvals::trail::{DecisionEventAction, NewDecisionEvent};
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
 use crate::records::{self, RecordType};
 use crate::state::AppState;
-use crate::{inbox, search};
+use crate::{audit, inbox, search};
 
 pub async fn create_approval(
     state: &AppState,
     actor: &Actor,
-    input: NewApproval,
+    mut input: NewApproval,
 ) -> ApiResult<StoredResponse> {
     let mut transaction =
         match IdempotentWrite::begin(state, actor, &input.client_id, "create approval".to_owned())
@@ -35,38 +39,49 @@ pub async fn create_approval(
     for &approver_id in &input.approver_ids {
         require_approver(&mut transaction, actor.workspace_id, approver_id, "approverIds").await?;
     }
-    if let Some(previous_approval_id) = input.previous_approval_id {
-        supersede_approval(&mut transaction, actor, previous_approval_id, &input.approver_ids)
-            .await?;
+    if let Some(previous_id) = input.previous_approval_id {
+        let previous =
+            supersede_approval(&mut transaction, actor, previous_id, &input.approver_ids).await?;
+        input.source_message_id = input.source_message_id.or(previous.source_message_id);
     }
 
     let number = records::allocate_number(&mut transaction, RecordType::Approval).await?;
-    queries::insert_approval(&mut transaction, actor, id, number, &input, now).await?;
+    let escalates_at = compute_escalation_time(&mut transaction, input.deadline).await?;
+    queries::insert_approval(&mut transaction, actor, id, number, &input, escalates_at, now)
+        .await?;
     queries::add_participant(&mut transaction, id, actor.user_id).await?;
     for (step_number, &approver_id) in (1..).zip(&input.approver_ids) {
         queries::upsert_step(&mut transaction, id, step_number, approver_id).await?;
         queries::add_participant(&mut transaction, id, approver_id).await?;
     }
-    let detail = load_detail(&mut transaction, actor, id).await?;
-    let approval = &detail.approval;
-    let event = NewDecisionEvent {
-        action: DecisionEventAction::Created,
-        target_user_id: None,
-        comment: None,
-    };
-    queries::insert_event(&mut transaction, approval, &event).await?;
+    let approval = queries::get_approval(&mut transaction, id).await?;
     let texts = [&format!("APR-{number}"), &*input.subject, &*input.summary];
     search::index_record(&mut transaction, approval.to_reference(), &texts).await?;
-    assign_deciders(&mut transaction, approval, &[], None).await?;
+    record_creation(&mut transaction, &approval, &input).await?;
+
+    let approval = delegate_absent_deciders(&mut transaction, approval).await?;
+    assign_deciders(&mut transaction, &approval, &[], None).await?;
     transaction.emit_record_changed(approval.to_reference(), Vec::new());
 
+    let detail = load_detail(&mut transaction, actor, id).await?;
+    transaction.commit_without_audit_entry(&detail).await
+}
+
+async fn record_creation(
+    transaction: &mut WriteTransaction,
+    approval: &Approval,
+    input: &NewApproval,
+) -> sqlx::Result<()> {
+    let event = NewDecisionEvent::new(approval, DecisionEventAction::Created);
+    queries::insert_event(transaction, approval.id, &event).await?;
     let audit_entry = build_audit_entry(approval, &event)
         .with_value("subject", &input.subject)
         .with_value("summary", &input.summary)
         .with_value("deadline", input.deadline)
         .with_value("approverIds", &input.approver_ids)
-        .with_value("previousApprovalId", input.previous_approval_id);
-    transaction.commit(audit_entry, &detail).await
+        .with_value("previousApprovalId", input.previous_approval_id)
+        .with_value("sourceMessageId", input.source_message_id);
+    audit::append_entry(transaction, audit_entry).await
 }
 
 /// Checks that the actor may revise `previous_id`, and lets the new approvers read its trail.
@@ -75,7 +90,7 @@ async fn supersede_approval(
     actor: &Actor,
     previous_id: Uuid,
     approver_ids: &[Uuid],
-) -> ApiResult<()> {
+) -> ApiResult<ApprovalDetail> {
     let previous = load_visible_detail(transaction, actor, previous_id).await?;
     if !previous.allowed_actions.contains(&ApprovalAction::Resubmit) {
         return Err(ApiError::invalid_field(
@@ -88,5 +103,5 @@ async fn supersede_approval(
     }
     inbox::resolve_target(transaction, previous_id).await?;
     transaction.emit_record_changed(previous.approval.to_reference(), Vec::new());
-    Ok(())
+    Ok(previous)
 }

@@ -66,3 +66,20 @@ pub async fn require_approver(
         }
     }
 }
+
+/// Fails unless `target_user_id` is an approver who is not among `excluded_ids`.
+pub async fn require_transfer_target(
+    connection: &mut SqliteConnection,
+    workspace_id: Uuid,
+    target_user_id: Uuid,
+    excluded_ids: &[Uuid],
+) -> ApiResult<()> {
+    require_approver(connection, workspace_id, target_user_id, "targetUserId").await?;
+    if excluded_ids.contains(&target_user_id) {
+        return Err(ApiError::invalid_field(
+            "targetUserId",
+            "This person is already part of this approval.",
+        ));
+    }
+    Ok(())
+}

@@ -1,13 +1,21 @@
 mod comment;
 mod create;
 mod decide;
+mod delegation;
 mod escalate;
 mod guards;
+mod hand_over;
+mod history;
+mod reassign;
 mod transition;
 mod withdraw;
 
 pub use comment::add_comment;
 pub use create::create_approval;
-pub use decide::decide_approval;
-pub use escalate::escalate_approval;
+pub use decide::{approve_in_bulk, decide_approval};
+pub use delegation::delegate_open_approvals;
+pub use escalate::{escalate_approval, escalate_overdue_approval};
+pub use guards::require_approver;
+pub use hand_over::hand_over_open_work;
+pub use reassign::reassign_approval;
 pub use withdraw::withdraw_approval;

@@ -1,49 +1,52 @@
-//! Stores a change of state together with everything that follows from it.
+//! Applies a change of state together with everything that follows from it.
 
 use uuid::Uuid;
 
-use crate::approvals::model::{
-    Approval, ApprovalQueue, ApprovalStatus, DecisionEventAction, NewDecisionEvent,
-};
-use crate::approvals::queries;
-use crate::audit::NewAuditEntry;
+use super::delegation::delegate_absent_deciders;
+use super::history::record_change;
+use crate::approvals::model::{Approval, ApprovalQueue, ApprovalStatus};
+use crate::approvals::trail::NewDecisionEvent;
+use crate::approvals::{queries, sla_alerts};
 use crate::database::WriteTransaction;
 use crate::inbox::{self, InboxReason};
 
-/// Writes `after`, the trail event, the queues and the inbox items; returns the audit entry.
+/// Writes `after`, its trail event and audit entry, the queues and the inbox items. Returns the
+/// approval as stored, which differs from `after` when a new decider is absent.
 pub async fn apply_transition(
     transaction: &mut WriteTransaction,
     before: &Approval,
-    after: &Approval,
+    after: Approval,
     event: NewDecisionEvent<'_>,
-) -> sqlx::Result<NewAuditEntry> {
-    queries::update_approval(transaction, after).await?;
-    queries::insert_event(transaction, before, &event).await?;
+) -> sqlx::Result<Approval> {
+    // A team's manager stops reading an approval once it leaves the team.
+    let former_viewer_ids = if after.status.is_open() {
+        queries::list_viewer_ids(transaction, before.id).await?
+    } else {
+        Vec::new()
+    };
+    let after = record_change(transaction, before, after, &event).await?;
+    let after = delegate_absent_deciders(transaction, after).await?;
 
     let now = transaction.now;
-    let (former_decider_ids, decider_ids) = (before.list_decider_ids(), after.list_decider_ids());
-    let is_decision = matches!(
-        event.action,
-        DecisionEventAction::Approved
-            | DecisionEventAction::Rejected
-            | DecisionEventAction::ChangesRequested
-    );
+    let (mut former_decider_ids, decider_ids) =
+        (before.list_decider_ids(), after.list_decider_ids());
     for &user_id in former_decider_ids.iter().filter(|id| !decider_ids.contains(id)) {
-        let queue = is_decision.then_some(ApprovalQueue::Decided);
+        let queue = event.action.is_decision().then_some(ApprovalQueue::Decided);
         queries::set_participant_queue(transaction, after.id, user_id, queue, now).await?;
     }
-    inbox::resolve_causes(transaction, after.id, |user_id, _| {
-        former_decider_ids.contains(&user_id) && !decider_ids.contains(&user_id)
+    inbox::resolve_causes(transaction, after.id, |user_id, reason| {
+        let has_left = former_decider_ids.contains(&user_id) && !decider_ids.contains(&user_id);
+        has_left || (reason == InboxReason::Escalated && after.escalated_to_id != Some(user_id))
     })
     .await?;
-    assign_deciders(transaction, after, &former_decider_ids, event.comment).await?;
+    if before.status == ApprovalStatus::Escalated && after.status == ApprovalStatus::Pending {
+        // Whoever is left with the approval is told that it now waits for them alone.
+        former_decider_ids.clear();
+    }
+    assign_deciders(transaction, &after, &former_decider_ids, event.comment).await?;
 
-    transaction.emit_record_changed(after.to_reference(), Vec::new());
-    Ok(build_audit_entry(after, &event)
-        .with_change("status", before.status, after.status)
-        .with_change("ownerId", before.owner_id, after.owner_id)
-        .with_change("escalatedToId", before.escalated_to_id, after.escalated_to_id)
-        .with_change("stepNumber", before.step_number, after.step_number))
+    transaction.emit_record_changed(after.to_reference(), former_viewer_ids);
+    Ok(after)
 }
 
 /// Puts an open approval in its deciders' queues, and notifies those who did not have it before.
@@ -54,25 +57,27 @@ pub async fn assign_deciders(
     comment: Option<&str>,
 ) -> sqlx::Result<()> {
     let now = transaction.now;
-    let (queue, cause) = match approval.status {
-        ApprovalStatus::Escalated => (
-            ApprovalQueue::Escalated,
-            InboxReason::Escalated.with_context(comment.unwrap_or_default()),
-        ),
-        _ => (ApprovalQueue::Pending, InboxReason::ApprovalNeeded.into()),
+    let queue = match approval.status {
+        ApprovalStatus::Escalated => ApprovalQueue::Escalated,
+        _ => ApprovalQueue::Pending,
     };
-    let mut decider_ids = approval.list_decider_ids();
-    for &user_id in &decider_ids {
+    for user_id in approval.list_decider_ids() {
         queries::set_participant_queue(transaction, approval.id, user_id, Some(queue), now).await?;
+        if former_decider_ids.contains(&user_id) {
+            continue;
+        }
+        let cause = match (approval.escalated_to_id == Some(user_id), comment) {
+            (true, Some(comment)) => InboxReason::Escalated.with_context(comment),
+            (true, None) => InboxReason::Escalated.into(),
+            (false, _) => InboxReason::ApprovalNeeded.into(),
+        };
+        inbox::notify_users(transaction, &[user_id], &approval.to_inbox_target(), cause).await?;
     }
-    decider_ids.retain(|id| !former_decider_ids.contains(id));
-    inbox::notify_users(transaction, &decider_ids, &approval.to_inbox_target(), cause).await
-}
-
-/// Includes the amount, so that an export proves what was decided.
-pub fn build_audit_entry(approval: &Approval, event: &NewDecisionEvent) -> NewAuditEntry {
-    NewAuditEntry::new(approval.to_reference(), event.action.to_audit_action())
-        .with_label(format!("APR-{} {}", approval.number, approval.subject))
-        .with_value("amount", &approval.amount)
-        .with_value("comment", event.comment)
+    // An owner who receives a late approval learns that it is late. An escalation is urgent anyway.
+    match (approval.status, approval.alerted_sla_stage) {
+        (ApprovalStatus::Pending, Some(stage)) => {
+            sla_alerts::alert_deciders(transaction, approval, stage).await
+        }
+        _ => Ok(()),
+    }
 }

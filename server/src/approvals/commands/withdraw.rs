@@ -4,9 +4,8 @@ use super::guards::load_for_action;
 use super::transition::apply_transition;
 use crate::approvals::detail::load_detail;
 use crate::approvals::input::WithdrawalInput;
-use crate::approvals::model::{
-    Approval, ApprovalAction, ApprovalStatus, DecisionEventAction, NewDecisionEvent,
-};
+use crate::approvals::model::{Approval, ApprovalAction, ApprovalStatus};
+use crate::approvals::trail::{DecisionEventAction, NewDecisionEvent};
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse};
 use crate::error::ApiResult;
@@ -36,14 +35,10 @@ pub async fn withdraw_approval(
         decided_at: Some(transaction.now),
         ..before.clone()
     };
-    let event = NewDecisionEvent {
-        action: DecisionEventAction::Withdrawn,
-        target_user_id: None,
-        comment: None,
-    };
-    let audit_entry = apply_transition(&mut transaction, &before, &after, event).await?;
+    let event = NewDecisionEvent::new(&before, DecisionEventAction::Withdrawn);
+    apply_transition(&mut transaction, &before, after, event).await?;
     inbox::resolve_target(&mut transaction, id).await?;
 
     let detail = load_detail(&mut transaction, actor, id).await?;
-    transaction.commit(audit_entry, &detail).await
+    transaction.commit_without_audit_entry(&detail).await
 }

@@ -2,80 +2,12 @@ use sqlx::SqliteConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use crate::approvals::model::{
-    Approval, ApprovalCounts, ApprovalDetail, ApprovalQueue, ApprovalStep,
-};
+use super::select_approvals;
+use crate::approvals::model::{Approval, ApprovalDetail, ApprovalStep};
 use crate::auth::Actor;
-use crate::timestamp::Timestamp;
 
-/// Selects `Approval` rows. `$sort_key` is a column; `$clauses` starts at FROM and includes `approvals`.
-macro_rules! select_approvals {
-    ($sort_key:literal, $clauses:literal, $($argument:expr),*) => {
-        sqlx::query_as!(
-            Approval,
-            r#"SELECT approvals.id AS "id: _", number, subject, amount AS "amount: _", status AS "status: _",
-                requester_id AS "requester_id: _", owner_id AS "owner_id: _", escalated_to_id AS "escalated_to_id: _",
-                (SELECT name FROM users WHERE users.id = requester_id) AS "requester_name!",
-                (SELECT name FROM users WHERE users.id = owner_id) AS "owner_name!",
-                (SELECT name FROM users WHERE users.id = escalated_to_id) AS "escalated_to_name?",
-                step_number, step_count, deadline AS "deadline: _", created_at AS "created_at: _",
-                decided_at AS "decided_at: _", version, "# + $sort_key + r#" AS "sort_key: _" "# + $clauses,
-            $($argument),*
-        )
-    };
-}
-
-pub async fn list_queue(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    queue: ApprovalQueue,
-    (after_sort_key, after_id): (i64, Uuid),
-    row_limit: i64,
-) -> sqlx::Result<Vec<Approval>> {
-    select_approvals!(
-        "sort_key",
-        "FROM approval_participants AS participant JOIN approvals ON approvals.id = approval_id
-         WHERE participant.workspace_id = ? AND user_id = ? AND queue = ? AND (sort_key, approval_id) > (?, ?)
-         ORDER BY sort_key, approval_id LIMIT ?",
-        actor.workspace_id, actor.user_id, queue, after_sort_key, after_id, row_limit
-    )
-    .fetch_all(connection)
-    .await
-}
-
-pub async fn list_requested(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    before_number: i64,
-    row_limit: i64,
-) -> sqlx::Result<Vec<Approval>> {
-    select_approvals!(
-        "number",
-        "FROM approvals WHERE workspace_id = ? AND requester_id = ? AND number < ? ORDER BY number DESC LIMIT ?",
-        actor.workspace_id, actor.user_id, before_number, row_limit
-    )
-    .fetch_all(connection)
-    .await
-}
-
-pub async fn count_queues(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    now: Timestamp,
-) -> sqlx::Result<ApprovalCounts> {
-    sqlx::query_as!(
-        ApprovalCounts,
-        r#"SELECT
-            count(*) FILTER (WHERE queue = 'pending') AS "pending_count: _",
-            count(*) FILTER (WHERE queue = 'escalated') AS "escalated_count: _",
-            count(*) FILTER (WHERE sort_key < ?) AS "overdue_count: _"
-        FROM approval_participants WHERE workspace_id = ? AND user_id = ? AND queue IN ('pending', 'escalated')"#,
-        now,
-        actor.workspace_id,
-        actor.user_id
-    )
-    .fetch_one(connection)
-    .await
+pub async fn get_approval(connection: &mut SqliteConnection, id: Uuid) -> sqlx::Result<Approval> {
+    select_approvals!("number", "FROM approvals WHERE id = ?", id).fetch_one(connection).await
 }
 
 /// Leaves `allowed_actions` empty.
@@ -83,11 +15,10 @@ pub async fn get_detail(
     connection: &mut SqliteConnection,
     id: Uuid,
 ) -> sqlx::Result<ApprovalDetail> {
-    let approval = select_approvals!("number", "FROM approvals WHERE id = ?", id)
-        .fetch_one(&mut *connection)
-        .await?;
+    let approval = get_approval(connection, id).await?;
     let row = sqlx::query!(
         r#"SELECT summary, previous_approval_id AS "previous_approval_id: Uuid",
+            source_message_id AS "source_message_id: Uuid",
             (SELECT id FROM approvals WHERE previous_approval_id = ?1) AS "next_approval_id?: Uuid",
             (
                 SELECT json_group_array(json_object(
@@ -106,6 +37,7 @@ pub async fn get_detail(
         steps: row.steps.0,
         previous_approval_id: row.previous_approval_id,
         next_approval_id: row.next_approval_id,
+        source_message_id: row.source_message_id,
         allowed_actions: Vec::new(),
     })
 }

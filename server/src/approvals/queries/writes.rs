@@ -5,6 +5,7 @@ use uuid::Uuid;
 use crate::approvals::input::NewApproval;
 use crate::approvals::model::{Approval, ApprovalQueue};
 use crate::auth::Actor;
+use crate::sla::SlaDeadlines;
 use crate::timestamp::Timestamp;
 
 pub async fn insert_approval(
@@ -13,14 +14,17 @@ pub async fn insert_approval(
     id: Uuid,
     number: i64,
     input: &NewApproval,
+    escalates_at: Timestamp,
     now: Timestamp,
 ) -> sqlx::Result<()> {
     let (owner_id, step_count) = (input.approver_ids[0], input.approver_ids.len() as i64);
     let amount = input.amount.as_ref().map(Json);
+    let sla_alert_at = SlaDeadlines::from_deadline(now, input.deadline).find_next_alert_time(None);
     sqlx::query!(
         "INSERT INTO approvals (id, workspace_id, number, subject, summary, amount, status, requester_id,
-            owner_id, step_number, step_count, deadline, previous_approval_id, version, created_at)
-         VALUES (?, ?, ?, ?, ?, ?, 'pending', ?, ?, 1, ?, ?, ?, 1, ?)",
+            owner_id, step_number, step_count, deadline, previous_approval_id, source_message_id, sla_alert_at,
+            escalates_at, version, created_at)
+         VALUES (?, ?, ?, ?, ?, ?, 'pending', ?, ?, 1, ?, ?, ?, ?, ?, ?, 1, ?)",
         id,
         actor.workspace_id,
         number,
@@ -32,6 +36,9 @@ pub async fn insert_approval(
         step_count,
         input.deadline,
         input.previous_approval_id,
+        input.source_message_id,
+        sla_alert_at,
+        escalates_at,
         now
     )
     .execute(connection)
@@ -45,14 +52,15 @@ pub async fn update_approval(
     approval: &Approval,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE approvals SET status = ?, owner_id = ?, escalated_to_id = ?, step_number = ?, decided_at = ?,
-            version = version + 1
-         WHERE id = ?",
+        "UPDATE approvals SET status = ?1, owner_id = ?2, escalated_to_id = ?3, step_number = ?4, decided_at = ?5,
+            escalates_at = ?6, sla_alert_at = iif(?5 IS NULL, sla_alert_at, NULL), version = version + 1
+         WHERE id = ?7",
         approval.status,
         approval.owner_id,
         approval.escalated_to_id,
         approval.step_number,
         approval.decided_at,
+        approval.escalates_at,
         approval.id
     )
     .execute(connection)
