@@ -49,6 +49,9 @@ pub struct NewApproval {
     pub deadline: Timestamp,
     #[garde(dive)]
     pub amount: Option<Money>,
+    /// Up to 10 of the caller's uploads. Defaults to those of the previous approval.
+    #[garde(skip)]
+    pub attachment_ids: Option<Vec<Uuid>>,
     /// The caller's approval with status `changes_requested` that this one revises.
     #[garde(skip)]
     pub previous_approval_id: Option<Uuid>,

@@ -3,6 +3,7 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::attachments::Attachment;
 use crate::error::ErrorBody;
 use crate::inbox::InboxTarget;
 use crate::money::Money;
@@ -140,6 +141,7 @@ pub struct ApprovalDetail {
     pub approval: Approval,
     pub summary: String,
     pub steps: Vec<ApprovalStep>,
+    pub attachments: Vec<Attachment>,
     /// The approval that this one revises.
     #[schema(required)]
     pub previous_approval_id: Option<Uuid>,

@@ -2,7 +2,7 @@ use uuid::Uuid;
 
 use super::delegation::delegate_absent_deciders;
 use super::guards::require_approver;
-use super::history::build_audit_entry;
+use super::history::{build_audit_entry, list_hashes};
 use super::transition::assign_deciders;
 use crate::approvals::detail::{load_detail, load_visible_detail};
 use crate::approvals::escalation_delay::compute_escalation_time;
@@ -10,6 +10,7 @@ use crate::approvals::input::NewApproval;
 use crate::approvals::model::{Approval, ApprovalAction, ApprovalDetail};
 use crate::approvals::queries;
 use crate::approvals::trail::{DecisionEventAction, NewDecisionEvent};
+use crate::attachments::{self, Attachment};
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
@@ -43,6 +44,9 @@ pub async fn create_approval(
         let previous =
             supersede_approval(&mut transaction, actor, previous_id, &input.approver_ids).await?;
         input.source_message_id = input.source_message_id.or(previous.source_message_id);
+        input.attachment_ids.get_or_insert_with(|| {
+            previous.attachments.iter().map(|attachment| attachment.id).collect()
+        });
     }
 
     let number = records::allocate_number(&mut transaction, RecordType::Approval).await?;
@@ -57,7 +61,16 @@ pub async fn create_approval(
     let approval = queries::get_approval(&mut transaction, id).await?;
     let texts = [&format!("APR-{number}"), &*input.subject, &*input.summary];
     search::index_record(&mut transaction, approval.to_reference(), &texts).await?;
-    record_creation(&mut transaction, &approval, &input).await?;
+    let attachment_ids = input.attachment_ids.as_deref().unwrap_or_default();
+    let attachments = attachments::attach_to_record(
+        &mut transaction,
+        actor,
+        approval.to_reference(),
+        attachment_ids,
+        "attachmentIds",
+    )
+    .await?;
+    record_creation(&mut transaction, &approval, &input, &attachments).await?;
 
     let approval = delegate_absent_deciders(&mut transaction, approval).await?;
     assign_deciders(&mut transaction, &approval, &[], None).await?;
@@ -71,6 +84,7 @@ async fn record_creation(
     transaction: &mut WriteTransaction,
     approval: &Approval,
     input: &NewApproval,
+    attachments: &[Attachment],
 ) -> sqlx::Result<()> {
     let event = NewDecisionEvent::new(approval, DecisionEventAction::Created);
     queries::insert_event(transaction, approval.id, &event).await?;
@@ -79,6 +93,7 @@ async fn record_creation(
         .with_value("summary", &input.summary)
         .with_value("deadline", input.deadline)
         .with_value("approverIds", &input.approver_ids)
+        .with_value("attachmentHashes", list_hashes(attachments))
         .with_value("previousApprovalId", input.previous_approval_id)
         .with_value("sourceMessageId", input.source_message_id);
     audit::append_entry(transaction, audit_entry).await

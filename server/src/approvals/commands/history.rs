@@ -4,6 +4,7 @@ use crate::approvals::escalation_delay::compute_escalation_time;
 use crate::approvals::model::Approval;
 use crate::approvals::queries;
 use crate::approvals::trail::NewDecisionEvent;
+use crate::attachments::{self, Attachment};
 use crate::audit::{self, NewAuditEntry};
 use crate::database::WriteTransaction;
 use crate::timestamp::Timestamp;
@@ -24,11 +25,15 @@ pub async fn record_change(
     if let Some(transfer) = event.transfer {
         queries::add_participant(transaction, after.id, transfer.target_user_id).await?;
     }
-    let audit_entry = build_audit_entry(&after, event)
+    let mut audit_entry = build_audit_entry(&after, event)
         .with_change("status", before.status, after.status)
         .with_change("ownerId", before.owner_id, after.owner_id)
         .with_change("escalatedToId", before.escalated_to_id, after.escalated_to_id)
         .with_change("stepNumber", before.step_number, after.step_number);
+    if event.action.is_decision() {
+        let attachments = attachments::list_for_record(transaction, after.id).await?;
+        audit_entry = audit_entry.with_value("attachmentHashes", list_hashes(&attachments));
+    }
     audit::append_entry(transaction, audit_entry).await?;
     Ok(after)
 }
@@ -47,6 +52,12 @@ async fn schedule_escalation(
         return compute_escalation_time(transaction, after.deadline).await.map(Some);
     }
     Ok(after.escalates_at)
+}
+
+/// Returns `None` without attachments, which leaves the field out of the audit entry.
+pub fn list_hashes(attachments: &[Attachment]) -> Option<Vec<&str>> {
+    let hashes = attachments.iter().map(|attachment| attachment.sha256.as_str());
+    (!attachments.is_empty()).then(|| hashes.collect())
 }
 
 /// Includes the amount, so that an export proves what was decided.

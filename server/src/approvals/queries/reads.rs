@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::select_approvals;
 use crate::approvals::model::{Approval, ApprovalDetail, ApprovalStep};
+use crate::attachments;
 use crate::auth::Actor;
 
 pub async fn get_approval(connection: &mut SqliteConnection, id: Uuid) -> sqlx::Result<Approval> {
@@ -16,6 +17,7 @@ pub async fn get_detail(
     id: Uuid,
 ) -> sqlx::Result<ApprovalDetail> {
     let approval = get_approval(connection, id).await?;
+    let attachments = attachments::list_for_record(connection, id).await?;
     let row = sqlx::query!(
         r#"SELECT summary, previous_approval_id AS "previous_approval_id: Uuid",
             source_message_id AS "source_message_id: Uuid",
@@ -35,6 +37,7 @@ pub async fn get_detail(
         approval,
         summary: row.summary,
         steps: row.steps.0,
+        attachments,
         previous_approval_id: row.previous_approval_id,
         next_approval_id: row.next_approval_id,
         source_message_id: row.source_message_id,

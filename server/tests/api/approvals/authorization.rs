@@ -2,9 +2,10 @@
 
 use serde_json::json;
 
+use super::bulk_approval::approve_in_bulk;
 use super::{
     build_approval_input, build_approval_path, create_approval, decide_approval, escalate_approval,
-    post_action,
+    post_action, reassign_approval,
 };
 use crate::authorization::Rule;
 
@@ -42,6 +43,21 @@ pub fn list_rules() -> Vec<Rule> {
         Rule::new("POST /approvals/{id}/escalation", OWNER_ONLY, async |app, caller| {
             escalate_approval(caller, &create_approval(app, json!({})).await, &app.second_approver)
                 .await
+        }),
+        Rule::new(
+            "POST /approvals/{id}/reassignment",
+            [403, 403, 200, 403, 200, 404],
+            async |app, caller| {
+                reassign_approval(
+                    caller,
+                    &create_approval(app, json!({})).await,
+                    &app.second_approver,
+                )
+                .await
+            },
+        ),
+        Rule::new("POST /approvals/bulk-approval", DECIDERS, async |app, caller| {
+            approve_in_bulk(caller, &[create_approval(app, json!({})).await]).await
         }),
         Rule::new(
             "POST /approvals/{id}/withdrawal",

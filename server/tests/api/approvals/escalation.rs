@@ -66,3 +66,13 @@ async fn escalating_again_leaves_the_first_target_only_reading() {
         app.second_approver.get(&build_approval_path(&approval, "")).await.expect_success();
     assert_eq!(detail["allowedActions"], json!([]));
 }
+
+#[tokio::test]
+async fn owner_is_told_what_the_escalation_target_decided() {
+    let app = TestApp::start().await;
+    let approval = create_approval(&app, json!({})).await;
+    let escalated = escalate_approval(&app.approver, &approval, &app.manager).await.body;
+    decide_approval(&app.manager, &escalated, "rejected").await.expect_success();
+    let item = &app.approver.list("/inbox").await[0];
+    assert_eq!(json!([item["reason"], item["context"]]), json!(["updated", "Rejected"]));
+}

@@ -1,9 +1,16 @@
+mod attachments;
 pub mod authorization;
+mod automatic_escalation;
+mod bulk_approval;
 mod creation;
 mod decisions;
 mod escalation;
+mod hand_over;
 mod queues;
+mod reassignment;
 mod revision;
+mod sla_alerts;
+mod team_queues;
 
 use chrono::TimeDelta;
 use serde_json::{Value, json};
@@ -64,6 +71,20 @@ pub async fn escalate_approval(
         json!({ "targetUserId": target.user_id, "reason": "Above my limit." }),
     )
     .await
+}
+
+pub async fn reassign_approval(
+    client: &TestClient,
+    approval: &Value,
+    target: &TestClient,
+) -> TestResponse {
+    let fields = json!({ "targetUserId": target.user_id, "reason": "Balancing the load." });
+    post_action(client, approval, "/reassignment", fields).await
+}
+
+/// Returns the current state of `approval`, as the admin reads it.
+pub async fn reload_approval(app: &TestApp, approval: &Value) -> Value {
+    app.admin.get(&build_approval_path(approval, "")).await.expect_success()
 }
 
 pub async fn list_events(client: &TestClient, approval: &Value) -> Vec<Value> {
