@@ -1,11 +1,12 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn list_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Projects: a named group of tasks and documents, with an owner and a status.
+
+mod commands;
+mod detail;
+mod model;
+mod policy;
+mod queries;
+mod routes;
+
+pub use policy::{can_manage_owner, require_manageable_owner, require_selectable_project};
+pub use queries::list_viewer_ids;
+pub use routes::build_router;

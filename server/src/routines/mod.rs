@@ -1,15 +1,15 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn run_due_jobs(_: &crate::state::AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
-// SCAFFOLD
-pub async fn list_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Routines: recurring work. Each run of a routine's schedule creates one task.
+
+mod commands;
+mod detail;
+mod handover;
+mod model;
+mod queries;
+mod routes;
+mod runs;
+mod schedule;
+
+pub use handover::{hand_over_open_work, list_open_work_titles};
+pub use queries::list_viewer_ids;
+pub use routes::build_router;
+pub use runs::run_due_jobs;

@@ -54,7 +54,7 @@ async fn item_resolves_when_someone_else_decides() {
             .await
             .body;
     decide_approval(&app.manager, &escalated, "approved").await.expect_success();
-    assert!(app.approver.list("/inbox").await.is_empty());
+    assert!(app.approver.list("/inbox?filter=to_decide").await.is_empty());
 }
 
 #[tokio::test]

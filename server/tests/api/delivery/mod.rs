@@ -1,8 +1,16 @@
-use reqwest::Method;
-use serde_json::json;
+mod pushes;
+mod relay;
+mod settings;
+mod smtp;
+mod urgent_mail;
 
+use countersign::delivery::{FailingDeliveries, list_failing_deliveries};
+use reqwest::Method;
+use serde_json::{Value, json};
+
+use crate::approvals::{create_approval, escalate_approval};
 use crate::authorization::Rule;
-use crate::support::{TestClient, TestResponse};
+use crate::support::{TestApp, TestClient, TestResponse};
 
 pub fn list_authorization_rules() -> Vec<Rule> {
     vec![
@@ -26,4 +34,15 @@ async fn set_category_muted(client: &TestClient, category: &str, is_muted: bool)
     client
         .patch("/notification-settings", json!({ "category": category, "isMuted": is_muted }))
         .await
+}
+
+/// Gives `app.manager` an urgent inbox item.
+async fn create_escalation(app: &TestApp, overrides: Value) -> Value {
+    let approval = create_approval(app, overrides).await;
+    escalate_approval(&app.approver, &approval, &app.manager).await.expect_success()
+}
+
+async fn list_failures(app: &TestApp) -> Vec<FailingDeliveries> {
+    let mut reader = app.get_state().database.acquire_reader().await.unwrap();
+    list_failing_deliveries(&mut reader, app.workspace_id).await.unwrap()
 }
