@@ -1,2 +1,66 @@
-// SCAFFOLD
-export const attachments = {} as const;
+export const attachments = {
+  label: 'Attachments',
+  photo: 'Photo',
+  voiceNote: 'Voice note',
+  add: 'Add a file or photo',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  uploading: 'Uploading {{percent}}%',
+  downloading: 'Downloading {{percent}}%',
+  retryUpload: 'Upload {{name}} again',
+  viewImage: 'View {{name}}',
+  imageUnavailable: 'Tap to load',
+  share: 'Share or save',
+  picker: {
+    title: 'Attach',
+    camera: 'Take a photo',
+    library: 'Choose a photo',
+    file: 'Choose a file',
+    fileHint: 'PDF, Office, CSV, text or ZIP, up to 25 MB',
+    recovered: 'Use the photo you just chose',
+    preparing: 'Preparing…',
+  },
+  errors: {
+    unsupported:
+      '“{{name}}” can’t be attached. Choose an image, PDF, Office or OpenDocument file, CSV, text, ZIP or M4A audio.',
+    tooLarge: '“{{name}}” is too large. A file can be at most 25 MB.',
+    empty: '“{{name}}” is empty.',
+    unreadable: 'That file couldn’t be read. Try again, or choose another.',
+    missing: 'This file is no longer on your phone. Attach it again.',
+    required: 'Add a file.',
+    stillUploading: 'Wait for the upload to finish, or remove the file.',
+    uploadFailed: 'A file wasn’t uploaded. Try it again, or remove it.',
+    playback: 'This voice note can’t be played.',
+    recording: 'That wasn’t recorded. Try again.',
+  },
+  permissions: {
+    openSettings: 'Open settings',
+    notNow: 'Not now',
+    camera: {
+      title: 'Allow the camera',
+      message: 'Countersign needs the camera to take a photo. Turn it on in your phone’s settings.',
+    },
+    photos: {
+      title: 'Allow your photos',
+      message:
+        'Countersign needs access to your photos to attach one. Turn it on in your phone’s settings.',
+    },
+    microphone: {
+      title: 'Allow the microphone',
+      message:
+        'Countersign needs the microphone to record a voice note. Turn it on in your phone’s settings.',
+    },
+  },
+  voice: {
+    play: 'Play voice note, {{duration}}',
+    pause: 'Pause voice note',
+    record: 'Record a voice note',
+    recordHint: 'Records for up to two minutes',
+    send: 'Send voice note',
+    discard: 'Delete recording',
+    slideToCancel: 'Slide to cancel',
+    recording: 'Recording',
+    stopped: 'Ready to send',
+    tooShort: 'Too short. Hold the button while you speak.',
+  },
+} as const;
