@@ -42,7 +42,9 @@ function createSignedInRunner(serverUrl: string, domain: string, email: string):
   let accessToken: string | undefined;
   async function signIn(): Promise<string> {
     const body = { domain, email, password: TEST_PASSWORD };
-    accessToken = (await createApiClient(serverUrl).post('/auth/login', { body })).accessToken;
+    const result = await createApiClient(serverUrl).post('/auth/login', { body });
+    if ('mfaToken' in result) throw new Error(`${email} has MFA, so it has no API client`);
+    accessToken = result.accessToken;
     return accessToken;
   }
   return async (send) => {

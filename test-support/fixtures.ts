@@ -12,6 +12,7 @@ export function buildIdentity(overrides?: Partial<Identity>): Identity {
       name: 'Tomas Berg',
       email: 'tomas@acme.example',
       title: null,
+      photoId: null,
       team: 'Operations',
       role: 'approver',
       managerId: null,

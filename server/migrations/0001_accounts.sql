@@ -13,10 +13,13 @@ CREATE TABLE workspaces (
 
 CREATE TABLE users (
     id BLOB PRIMARY KEY NOT NULL,
+    -- Changes with the password, which invalidates every sign-in that is under way.
     auth_id TEXT NOT NULL UNIQUE,
     email TEXT NOT NULL UNIQUE,
     name TEXT NOT NULL,
     title TEXT,
+    -- The attachment that is the profile photo.
+    photo_id BLOB,
     password_hash TEXT,
     -- NULL until a link mailed to `email` is opened.
     email_verified_at INTEGER,
@@ -59,11 +62,16 @@ FROM memberships AS viewer
 JOIN memberships AS member ON member.workspace_id = viewer.workspace_id
 WHERE member.user_id = viewer.user_id OR member.team = viewer.team OR member.manager_id = viewer.user_id;
 
+-- One sign-in on one device has a session for each workspace that it has opened.
 CREATE TABLE sessions (
     id BLOB PRIMARY KEY NOT NULL,
+    sign_in_id BLOB NOT NULL,
     workspace_id BLOB NOT NULL,
     user_id BLOB NOT NULL,
     device TEXT NOT NULL CHECK (device IN ('mobile', 'web')),
+    device_name TEXT,
+    -- `sso_providers.configuration` at the sign-in; NULL when it used a password.
+    sso_configuration TEXT,
     last_used_token_hash TEXT,
     created_at INTEGER NOT NULL,
     last_used_at INTEGER NOT NULL,
@@ -71,7 +79,8 @@ CREATE TABLE sessions (
     FOREIGN KEY (workspace_id, user_id) REFERENCES memberships (workspace_id, user_id)
 ) STRICT, WITHOUT ROWID;
 
-CREATE INDEX sessions_by_user ON sessions (user_id, workspace_id);
+CREATE UNIQUE INDEX sessions_by_sign_in ON sessions (sign_in_id, workspace_id);
+CREATE INDEX sessions_by_user ON sessions (user_id, sign_in_id);
 CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 CREATE TABLE refresh_tokens (

@@ -55,6 +55,7 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       signIn: async (credentials) => {
         try {
           const tokens = await anonymousApi.post('/auth/login', { body: credentials });
+          if ('mfaToken' in tokens) throw new Error('MFA is required');
           const identity = await createApiClient(serverUrl, (send) => send(tokens.accessToken)).get(
             '/me',
           );

@@ -1,8 +1,12 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub fn build_page_router() -> axum::Router<crate::state::AppState> {
-    axum::Router::new()
-}
+//! What people change about their own account: profile, password and signed-in devices.
+
+mod model;
+mod pages;
+mod password;
+mod profile;
+mod queries;
+mod routes;
+
+pub use pages::build_page_router;
+pub use password::{create_password_reset_link, request_password_reset};
+pub use routes::build_router;

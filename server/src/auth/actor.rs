@@ -56,22 +56,28 @@ impl FromRequestParts<AppState> for Actor {
 }
 
 pub async fn authenticate_access_token(state: &AppState, access_token: &str) -> ApiResult<Actor> {
-    let token = state.token_signer.verify_token::<Uuid>(
-        ACCESS_AUDIENCE,
-        access_token,
-        state.clock.now(),
-    )?;
-    let session =
-        queries::find_session(&mut *state.database.acquire_reader().await?, token.subject).await?;
+    authenticate_token(state, ACCESS_AUDIENCE, access_token, Device::Mobile).await
+}
+
+/// Returns the actor of a `token` whose subject is a session on `device`.
+pub(super) async fn authenticate_token(
+    state: &AppState,
+    audience: &str,
+    token: &str,
+    device: Device,
+) -> ApiResult<Actor> {
+    let token = state.token_signer.verify_token::<Uuid>(audience, token, state.clock.now())?;
+    let mut reader = state.database.acquire_reader().await?;
+    let session = queries::find_session(&mut reader, token.subject, device).await?;
     let session = session.ok_or_else(|| ApiError::unauthorized("session has ended"))?;
-    if !session.mobile_enabled {
+    if device == Device::Mobile && !session.mobile_enabled {
         return Err(ApiError::mobile_access_disabled());
     }
     Ok(Actor {
         workspace_id: session.workspace_id,
         user_id: session.user_id,
         session_id: token.subject,
-        device: Device::Mobile,
+        device,
         permissions: PermissionSet::parse(&session.permissions),
         credential_expires_at: token.expires_at,
     })

@@ -1,4 +1,4 @@
-//! Argon2id password hashing, off the async threads.
+//! The password rule, and Argon2id hashing off the async threads.
 
 use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
@@ -6,9 +6,19 @@ use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
+use crate::text::describe_length_violation;
+
+pub const MINIMUM_PASSWORD_LENGTH: usize = 12;
+const MAXIMUM_PASSWORD_LENGTH: usize = 200;
 
 /// Each hash takes 19 MiB and a core, so a burst of sign-ins queues here.
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(2);
+
+/// The rule for a password that a person chooses: its length, and no required character classes.
+pub fn validate_new_password(password: &str, field_name: &str) -> ApiResult<()> {
+    describe_length_violation(password, MINIMUM_PASSWORD_LENGTH..=MAXIMUM_PASSWORD_LENGTH)
+        .map_or(Ok(()), |message| Err(ApiError::invalid_field(field_name, message)))
+}
 
 pub async fn hash_password(password: String) -> ApiResult<String> {
     let hash = run_hashing(move || Argon2::default().hash_password(password.as_bytes())).await?;

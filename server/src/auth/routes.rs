@@ -6,18 +6,28 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
+use uuid::Uuid;
 
+use super::queries::{self, WorkspaceMembership};
 use super::sessions::{self, TokenPair};
-use super::sign_in::{self, Credentials};
+use super::{
+    Actor, Credentials, SignInResult, finish_mobile_sign_in, verify_credentials, verify_mfa_code,
+};
+use crate::database::Device;
 use crate::error::ApiResult;
 use crate::extract::ValidJson;
+use crate::pagination::Page;
 use crate::state::AppState;
+use crate::text::Title;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(log_in))
+        .routes(routes!(submit_mfa_code))
         .routes(routes!(refresh_tokens))
         .routes(routes!(log_out))
+        .routes(routes!(switch_workspace))
+        .routes(routes!(list_workspaces))
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -27,13 +37,41 @@ struct RefreshTokenInput {
     refresh_token: String,
 }
 
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+struct MfaInput {
+    #[garde(skip)]
+    mfa_token: String,
+    /// Six digits from the authenticator, or a recovery code.
+    #[garde(dive)]
+    code: Title,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+struct WorkspaceSwitchInput {
+    #[garde(skip)]
+    workspace_id: Uuid,
+}
+
 /// Signs in with a password.
-#[utoipa::path(post, path = "/auth/login", security(()), request_body = Credentials, responses((status = OK, body = TokenPair)))]
+#[utoipa::path(post, path = "/auth/login", security(()), request_body = Credentials, responses((status = OK, body = SignInResult)))]
 async fn log_in(
     State(state): State<AppState>,
     ValidJson(credentials): ValidJson<Credentials>,
+) -> ApiResult<Json<SignInResult>> {
+    let step = verify_credentials(&state, credentials, Device::Mobile).await?;
+    finish_mobile_sign_in(&state, step).await.map(Json)
+}
+
+/// Completes a sign-in with a code. The fifth wrong code in a row locks it for five minutes.
+#[utoipa::path(post, path = "/auth/mfa", security(()), request_body = MfaInput, responses((status = OK, body = TokenPair)))]
+async fn submit_mfa_code(
+    State(state): State<AppState>,
+    ValidJson(input): ValidJson<MfaInput>,
 ) -> ApiResult<Json<TokenPair>> {
-    sign_in::sign_in(&state, credentials).await.map(Json)
+    let sign_in = verify_mfa_code(&state, &input.mfa_token, &input.code, Device::Mobile).await?;
+    sessions::start_mobile_session(&state, &sign_in).await.map(Json)
 }
 
 /// Exchanges a refresh token for new tokens.
@@ -45,7 +83,7 @@ async fn refresh_tokens(
     sessions::refresh_session(&state, &input.refresh_token).await.map(Json)
 }
 
-/// Ends the session of a refresh token.
+/// Ends the sign-in of a refresh token, in every workspace that it opened.
 #[utoipa::path(post, path = "/auth/logout", security(()), request_body = RefreshTokenInput, responses((status = NO_CONTENT)))]
 async fn log_out(
     State(state): State<AppState>,
@@ -53,4 +91,25 @@ async fn log_out(
 ) -> ApiResult<StatusCode> {
     sessions::sign_out(&state, &input.refresh_token).await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns tokens for another of the caller's workspaces.
+#[utoipa::path(post, path = "/auth/workspace", request_body = WorkspaceSwitchInput, responses((status = OK, body = TokenPair)))]
+async fn switch_workspace(
+    State(state): State<AppState>,
+    actor: Actor,
+    ValidJson(input): ValidJson<WorkspaceSwitchInput>,
+) -> ApiResult<Json<TokenPair>> {
+    sessions::switch_workspace(&state, &actor, input.workspace_id).await.map(Json)
+}
+
+/// Lists the caller's workspaces by name, all on one page.
+#[utoipa::path(get, path = "/workspaces", responses((status = OK, body = Page<WorkspaceMembership>)))]
+async fn list_workspaces(
+    State(state): State<AppState>,
+    actor: Actor,
+) -> ApiResult<Json<Page<WorkspaceMembership>>> {
+    let mut reader = state.database.acquire_reader().await?;
+    let items = queries::list_memberships(&mut reader, &actor).await?;
+    Ok(Json(Page { items, next_cursor: None }))
 }

@@ -12,6 +12,10 @@ use crate::timestamp::Timestamp;
 
 /// The subject is the session id.
 pub const ACCESS_AUDIENCE: &str = "access";
+/// The subject is the session id.
+pub(super) const WEB_AUDIENCE: &str = "web";
+/// The subject is a `SignIn` that still needs its MFA code.
+pub(super) const MFA_AUDIENCE: &str = "mfa";
 
 #[derive(Deserialize, Serialize)]
 struct Claims<T> {

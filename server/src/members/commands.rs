@@ -5,7 +5,7 @@ use super::queries;
 use crate::audit::{self, NewAuditEntry};
 use crate::database::WriteTransaction;
 use crate::error::{ApiError, ApiResult};
-use crate::records::RecordType;
+use crate::records::{RecordReference, RecordType};
 use crate::text::normalize_email;
 
 pub struct NewUser {
@@ -52,4 +52,29 @@ pub async fn add_member(
         .with_value("team", member.team)
         .with_value("managerId", member.manager_id);
     Ok(audit::append_entry(transaction, audit_entry).await?)
+}
+
+/// Records that the user opened a link that was mailed to their address.
+pub async fn mark_email_verified(
+    transaction: &mut WriteTransaction,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    let now = transaction.now;
+    Ok(queries::update_email_verified_at(transaction, user_id, now).await?)
+}
+
+/// Commits a change to an account, with `build_entry` in the log of each of its workspaces.
+pub async fn commit_account_change(
+    mut transaction: WriteTransaction,
+    user_id: Uuid,
+    build_entry: impl Fn(RecordReference) -> NewAuditEntry,
+) -> ApiResult<()> {
+    let record = RecordType::User.with_id(user_id);
+    for workspace_id in queries::list_workspace_ids(&mut transaction, user_id).await? {
+        transaction.origin.workspace_id = workspace_id;
+        let member = queries::find_member(&mut transaction, workspace_id, user_id).await?;
+        let name = member.map(|member| member.name).unwrap_or_default();
+        audit::append_entry(&mut transaction, build_entry(record).with_label(name)).await?;
+    }
+    transaction.commit_without_audit_entry().await
 }

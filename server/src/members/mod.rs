@@ -8,5 +8,5 @@ mod routes;
 
 pub use model::Member;
 pub use permissions::{Permission, PermissionSet, Role};
-pub use queries::{find_member, is_team_member, list_responsible_manager_ids};
+pub use queries::{find_member, is_team_member, list_responsible_manager_ids, list_workspace_ids};
 pub use routes::build_router;

@@ -14,6 +14,9 @@ pub struct Member {
     pub email: String,
     #[schema(required)]
     pub title: Option<String>,
+    /// The attachment that is the profile photo.
+    #[schema(required)]
+    pub photo_id: Option<Uuid>,
     #[schema(required)]
     pub team: Option<String>,
     pub role: Role,

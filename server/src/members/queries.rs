@@ -9,7 +9,7 @@ macro_rules! select_active_members {
     ($clauses:literal, $($argument:expr),*) => {
         sqlx::query_as!(
             Member,
-            r#"SELECT users.id AS "id: _", name, email, title, team, role AS "role: _",
+            r#"SELECT users.id AS "id: _", name, email, title, photo_id AS "photo_id: _", team, role AS "role: _",
                 manager_id AS "manager_id: _", can_decide_approvals AS "can_decide_approvals: _"
             FROM memberships JOIN users ON users.id = user_id
             WHERE workspace_id = ? AND is_active "# + $clauses,
@@ -115,6 +115,34 @@ pub async fn insert_user(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+pub async fn update_email_verified_at(
+    connection: &mut SqliteConnection,
+    user_id: Uuid,
+    now: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET email_verified_at = ? WHERE id = ? AND email_verified_at IS NULL",
+        now,
+        user_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Lists the workspaces in which `user_id` is an active member.
+pub async fn list_workspace_ids(
+    connection: &mut SqliteConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT workspace_id AS "workspace_id: Uuid" FROM memberships WHERE user_id = ? AND is_active"#,
+        user_id
+    )
+    .fetch_all(connection)
+    .await
 }
 
 pub async fn insert_membership(

@@ -1,4 +1,12 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
+//! Multi-factor authentication: an authenticator app (TOTP) and single-use recovery codes.
+
+mod codes;
+mod enrollment;
+mod queries;
+mod routes;
+mod verification;
+
+pub use enrollment::{enable_with_secret, reset_mfa};
+pub use queries::{count_recovery_codes, is_enabled};
+pub use routes::build_router;
+pub use verification::consume_code;
