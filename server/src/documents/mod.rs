@@ -1,11 +1,10 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
-// SCAFFOLD
-pub async fn list_viewer_ids(
-    _: &mut sqlx::SqliteConnection,
-    _: uuid::Uuid,
-) -> sqlx::Result<Vec<uuid::Uuid>> {
-    Ok(Vec::new())
-}
+//! Documents: a titled file, for the whole workspace or for the people of one project.
+
+mod commands;
+mod detail;
+mod model;
+mod queries;
+mod routes;
+
+pub use queries::list_viewer_ids;
+pub use routes::build_router;

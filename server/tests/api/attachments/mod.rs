@@ -1,5 +1,6 @@
 mod cleanup;
 mod downloads;
+mod links;
 mod uploads;
 
 use std::fs;
