@@ -1,9 +1,17 @@
-/** The entry point for Expo Go. */
+/** The entry point for Expo Go, which gets no push token: a fake supplies one, and alerts are local. */
 import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
 
 import { AppRoot } from '@/app-root';
 import { createNativeServices } from '@/services/native';
 
-const services = createNativeServices();
+import { createFakePushGateway } from '../fakes/push-gateway';
+
+const nativeServices = createNativeServices();
+const { onToken, register } = createFakePushGateway(randomUUID());
+const services = {
+  ...nativeServices,
+  pushGateway: { ...nativeServices.pushGateway, onToken, register },
+};
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-
 import type { RecordReference, RecordType } from '@/api/schema';
+
+import { openLink } from './pending-link';
 
 const PATH_PREFIXES: Partial<Record<RecordType, string>> = {
   approval: '/approvals',
@@ -16,11 +16,16 @@ const PATH_PREFIXES: Partial<Record<RecordType, string>> = {
 
 /** Returns null for a record type that has no screen. */
 export function getRecordPath({ type, id }: RecordReference): string | null {
-  const prefix = PATH_PREFIXES[type];
-  return prefix ? `${prefix}/${encodeURIComponent(id)}` : null;
+  // A link can name any type, including a property of every object.
+  if (!Object.hasOwn(PATH_PREFIXES, type)) return null;
+  return `${PATH_PREFIXES[type]}/${encodeURIComponent(id)}`;
 }
 
-export function openRecord(record: RecordReference): void {
+/**
+ * Opens the record of a row, a push or a link, once the app is signed in and unlocked.
+ * With `alert`, it first switches to that workspace, and marks the record's inbox item as read.
+ */
+export function openRecord(record: RecordReference, alert?: { workspaceId?: string }): void {
   const path = getRecordPath(record);
-  if (path) router.push(path);
+  if (path) openLink({ path, workspaceId: alert?.workspaceId, inboxTargetId: alert && record.id });
 }

@@ -1,14 +1,27 @@
-/** `Stack.Protected` drops a link that arrives before sign-in, so it is kept here until then. */
+/** A link waits here until the app is signed in, unlocked and in the link's workspace. */
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 import type { AuthPhase } from '@/auth/auth-store';
+import { useSession } from '@/auth/session-context';
 
 const SIGNED_OUT_PATHS = ['/', '/sign-in', '/mobile-access-disabled'];
 
-const usePendingLink = create<{ path: string | null }>(() => ({ path: null }));
+type PendingLink = {
+  path: string;
+  /** Absent means the active workspace. */
+  workspaceId?: string;
+  /** The record whose inbox item becomes read when the link opens. */
+  inboxTargetId?: string;
+};
+
+const usePendingLink = create<{ link: PendingLink | null }>(() => ({ link: null }));
+
+export function openLink(link: PendingLink): void {
+  usePendingLink.setState({ link });
+}
 
 /** In `countersign://approvals/1` the first segment parses as the host; Expo Go prefixes `/--`. */
 export function convertUrlToPath(url: string): string {
@@ -17,12 +30,13 @@ export function convertUrlToPath(url: string): string {
   return (path.replace(/^\/--/, '') || '/') + search;
 }
 
+/** `Stack.Protected` drops a link that arrives before sign-in, so this keeps it. */
 export function useCapturePendingLink(phase: AuthPhase): void {
   const url = Linking.useLinkingURL();
   const isRestored = phase !== 'restoring';
   const captureUrl = useEffectEvent((linkUrl: string) => {
     const path = convertUrlToPath(linkUrl);
-    if (phase !== 'signedIn' && !SIGNED_OUT_PATHS.includes(path)) usePendingLink.setState({ path });
+    if (phase !== 'signedIn' && !SIGNED_OUT_PATHS.includes(path)) openLink({ path });
   });
   useEffect(() => {
     if (url && isRestored) captureUrl(url);
@@ -31,10 +45,22 @@ export function useCapturePendingLink(phase: AuthPhase): void {
 
 /** Opens the pending link above the tabs. Call it inside the signed-in navigator. */
 export function useOpenPendingLink(): void {
-  const path = usePendingLink((state) => state.path);
+  const { api } = useSession();
+
+  const followLink = useEffectEvent((link: PendingLink) => {
+    usePendingLink.setState({ link: null });
+    router.navigate(link.path);
+    if (!link.inboxTargetId) return;
+    // If this fails, the item only stays unread.
+    api
+      .post('/inbox/targets/{id}/read', { path: { id: link.inboxTargetId } })
+      .catch(() => undefined);
+  });
+
   useEffect(() => {
-    if (!path) return;
-    usePendingLink.setState({ path: null });
-    router.navigate(path);
-  }, [path]);
+    const unsubscribe = usePendingLink.subscribe(({ link }) => link && followLink(link));
+    const { link } = usePendingLink.getState();
+    if (link) followLink(link);
+    return unsubscribe;
+  }, []);
 }

@@ -1,2 +1,39 @@
-// SCAFFOLD
-export const projects = {} as const;
+export const projects = {
+  title: 'Project',
+  owner: 'Owner',
+  statuses: { active: 'Active', on_hold: 'On hold', completed: 'Completed' },
+  progress_one: '{{doneCount}} of {{count}} task done',
+  progress_other: '{{doneCount}} of {{count}} tasks done',
+  noTasks: 'No tasks yet',
+  overdueCount: '{{count}} overdue',
+  blockedCount: '{{count}} blocked',
+  addTask: 'Add task',
+  showMore: 'Show more',
+  sections: { open: 'Open tasks', completed: 'Completed', documents: 'Documents' },
+  emptySections: {
+    open: 'No open tasks in this project.',
+    completed: 'Tasks appear here when they’re done or cancelled.',
+  },
+  empty: {
+    title: 'No projects yet',
+    hint: 'A project keeps related tasks and documents together, and shows how far along they are.',
+  },
+  field: {
+    label: 'Project',
+    none: 'No project',
+    current: 'Current project',
+    search: 'Search projects',
+    empty: 'You can pick a project once you have a task in it.',
+  },
+  form: {
+    newTitle: 'New project',
+    editTitle: 'Edit project',
+    name: 'Name',
+    description: 'Description',
+    descriptionPlaceholder: 'What should it achieve?',
+    status: 'Status',
+    searchPeople: 'Search people',
+    create: 'Create project',
+    saved: 'Project saved',
+  },
+} as const;

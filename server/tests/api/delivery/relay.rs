@@ -46,7 +46,8 @@ impl RelayTest {
             TestApp::start_with_flags(&["--push-relay-url", &url, "--push-relay-secret", SECRET])
                 .await;
         register_token(&app.approver, "phone").await.expect_success();
-        create_approval(&app, json!({})).await;
+        // The deadline is late enough that no SLA alert joins the push.
+        create_approval(&app, json!({ "deadline": app.get_time() + TimeDelta::days(7) })).await;
         Self { app, requests }
     }
 

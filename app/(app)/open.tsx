@@ -1,0 +1,1 @@
+export { AlertLinkScreen as default } from '@/features/alerts/alert-link-screen';
