@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import dayjs from 'dayjs';
+
 import type { ApprovalDetail, Decision } from '@/api/schema';
 
 import type { Person } from '../development-api';
+import { uploadSampleFile } from '../sample-files';
 import { getTimeInHours, type SeedContext, type SeedEvent } from './history';
 
 type Step = { hoursAgo: number; by: Person; comment?: string } & (
@@ -13,6 +16,7 @@ type Story = {
   subject: string;
   summary: string;
   dollars?: number;
+  pdfName?: string;
   requester: Person;
   approvers: Person[];
   hoursAgo: number;
@@ -66,7 +70,7 @@ function listPastStories({ people: { priya, leo, hana, maya, tomas, sam } }: See
 }
 
 function listOpenStories({
-  people: { priya, leo, hana, maya, tomas, sam, ruth },
+  people: { priya, leo, hana, maya, tomas, sam, ruth, ines },
 }: SeedContext): Story[] {
   return [
     {
@@ -83,6 +87,7 @@ function listOpenStories({
       summary:
         'The hydraulic ram failed twice this month. Lowest of three quotes, installed in one day.',
       dollars: 18_900,
+      pdfName: 'Leveller quotes.pdf',
       requester: priya,
       approvers: [tomas, maya, sam],
       hoursAgo: 50,
@@ -129,6 +134,7 @@ function listOpenStories({
       subject: 'Handheld scanners for gate B',
       summary: 'Four units, to replace the ones that no longer hold a charge.',
       dollars: 4380,
+      pdfName: 'Scanner quote.pdf',
       requester: priya,
       approvers: [tomas],
       hoursAgo: 30,
@@ -151,9 +157,29 @@ function listOpenStories({
       dueInHours: 44,
     },
     {
+      subject: 'Spare conveyor belts',
+      summary: 'Two belts for the sorter, which has none on the shelf.',
+      dollars: 1860,
+      requester: leo,
+      approvers: [ines],
+      hoursAgo: 40,
+      dueInHours: 30,
+    },
+    {
+      subject: 'Agency drivers, bank holiday',
+      summary: 'Three shunters to keep the yard moving over the long weekend.',
+      dollars: 2190,
+      requester: hana,
+      approvers: [tomas],
+      hoursAgo: 150,
+      dueInHours: -126,
+      steps: [{ hoursAgo: 96, by: maya, action: 'approved', comment: 'Tomas was on nights.' }],
+    },
+    {
       subject: 'Second reach truck, lease',
       summary: 'A 36-month lease, ahead of the spring volume.',
       dollars: 27_600,
+      pdfName: 'Lease terms.pdf',
       requester: maya,
       approvers: [ruth],
       hoursAgo: 7,
@@ -162,10 +188,11 @@ function listOpenStories({
   ];
 }
 
-function convertStoryToEvents({
+function convertStoryToEvents(serverUrl: string, {
   subject,
   summary,
   dollars,
+  pdfName,
   requester,
   approvers,
   hoursAgo,
@@ -177,12 +204,14 @@ function convertStoryToEvents({
   async function createApproval(): Promise<void> {
     const amount = dollars ? { minorUnits: dollars * 100, currency: 'USD' } : null;
     const approverIds = approvers.map((approver) => approver.id);
+    const attachmentIds = pdfName ? [(await uploadSampleFile(serverUrl, requester, 'pdf', pdfName)).id] : [];
     const body = {
       clientId: randomUUID(),
       subject,
       summary,
       amount,
       approverIds,
+      attachmentIds,
       deadline: getTimeInHours(dueInHours),
     };
     approval = await requester.api.post('/approvals', { body });
@@ -190,8 +219,10 @@ function convertStoryToEvents({
 
   async function runStep(step: Step): Promise<void> {
     const path = { id: approval.id };
-    const base = { clientId: randomUUID(), version: approval.version };
-    approval = await ('action' in step
+    // The system may have escalated or delegated the approval since its last step.
+    const { version } = await requester.api.get('/approvals/{id}', { path });
+    const base = { clientId: randomUUID(), version };
+    await ('action' in step
       ? step.by.api.post('/approvals/{id}/decision', {
           path,
           body: { ...base, action: step.action, comment: step.comment },
@@ -208,12 +239,23 @@ function convertStoryToEvents({
   ];
 }
 
+function buildAbsenceEvent({ people: { ines, dan } }: SeedContext): SeedEvent {
+  const today = dayjs().startOf('day');
+  const body = {
+    delegateId: dan.id,
+    startsAt: today.subtract(1, 'day').toISOString(),
+    endsAt: today.add(5, 'day').toISOString(),
+  };
+  return { hoursAgo: 72, run: () => ines.api.put('/me/absence', { body }) };
+}
+
 export function listApprovalEvents(context: SeedContext): SeedEvent[] {
   const readOldItems = (person: Person): SeedEvent[] =>
     [260, 100].map((hoursAgo) => ({ hoursAgo, run: () => person.api.post('/inbox/read-all') }));
   const { priya, leo, hana } = context.people;
   return [
-    ...[...listPastStories(context), ...listOpenStories(context)].flatMap(convertStoryToEvents),
+    ...[...listPastStories(context), ...listOpenStories(context)].flatMap((story) => convertStoryToEvents(context.serverUrl, story)),
+    buildAbsenceEvent(context),
     ...[priya, leo, hana].flatMap(readOldItems),
   ];
 }

@@ -23,7 +23,7 @@ CREATE TABLE approvals (
     sla_alert_at INTEGER,
     -- NULL once closed, and once the system has escalated the current step.
     escalates_at INTEGER,
-    source_message_id BLOB,
+    source_message_id BLOB REFERENCES messages (id),
     summary TEXT NOT NULL,
     UNIQUE (workspace_id, number)
 ) STRICT;

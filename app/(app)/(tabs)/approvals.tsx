@@ -1,1 +1,1 @@
-export { ApprovalsScreen as default } from '@/features/approvals/approvals-screen';
+export { ApprovalsScreen as default } from '@/features/approvals/queue/approvals-screen';

@@ -38,6 +38,8 @@ pub async fn load_detail(
     let mut detail = queries::get_detail(connection, id).await?;
     let is_managed = is_managed_by(connection, actor, &detail.approval).await?;
     detail.allowed_actions = policy::list_allowed_actions(actor, &detail, is_managed);
+    detail.excluded_escalation_ids = policy::list_excluded_target_ids(&detail);
+    detail.excluded_reassignment_ids = policy::list_excluded_reassignment_ids(&detail);
     Ok(detail)
 }
 

@@ -152,6 +152,10 @@ pub struct ApprovalDetail {
     #[schema(required)]
     pub source_message_id: Option<Uuid>,
     pub allowed_actions: Vec<ApprovalAction>,
+    /// Who cannot be the target of an escalation.
+    pub excluded_escalation_ids: Vec<Uuid>,
+    /// Who cannot be the target of a reassignment.
+    pub excluded_reassignment_ids: Vec<Uuid>,
 }
 
 /// Has either `approval` or `error`.

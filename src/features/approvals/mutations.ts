@@ -1,9 +1,10 @@
-import { type InfiniteData, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type Page, updatePages } from '@/api/pagination';
 import type {
   Approval,
   ApprovalDetail,
+  BulkApprovalResponse,
   DecisionInput,
   NewApproval,
   TransferInput,
@@ -14,8 +15,25 @@ import { inboxKeys } from '@/features/inbox/queries';
 
 import { approvalKeys } from './queries';
 
+export type TransferKind = 'escalate' | 'reassign';
 type ApprovalMutation<Input> = UseMutationResult<ApprovalDetail, Error, Input>;
 type Fields<Body> = Omit<Body, 'clientId' | 'version'>;
+
+/** Drops outdated rows at once, so that the next approval to open is never one already decided. */
+function removeOutdatedRows(queryClient: QueryClient, changedApprovals: Approval[]): void {
+  const isOutdated = (row: Approval): boolean =>
+    changedApprovals.some(({ id, version }) => row.id === id && row.version !== version);
+  for (const queue of ['pending', 'escalated'] as const) {
+    queryClient.setQueryData<InfiniteData<Page<Approval>>>(approvalKeys.queue(queue, 'mine'), (data) =>
+      updatePages(data, (rows) => rows.filter((row) => !isOutdated(row))),
+    );
+  }
+}
+
+function invalidateApprovals(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: approvalKeys.all });
+  void queryClient.invalidateQueries({ queryKey: inboxKeys.all });
+}
 
 /** Approval writes are never queued: they fail at once when offline. */
 function useApprovalMutation<Input>(
@@ -27,19 +45,23 @@ function useApprovalMutation<Input>(
     mutationFn: (input) => send(input, clientId),
     onSuccess: (approval) => {
       queryClient.setQueryData(approvalKeys.detail(approval.id), approval);
-      // Drops outdated rows now, so that the next approval to open is never one already decided.
-      for (const queue of ['pending', 'escalated'] as const) {
-        queryClient.setQueryData<InfiniteData<Page<Approval>>>(approvalKeys.queue(queue), (data) =>
-          updatePages(data, (rows) =>
-            rows.filter((row) => row.id !== approval.id || row.version === approval.version),
-          ),
-        );
-      }
+      removeOutdatedRows(queryClient, [approval]);
     },
-    onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: approvalKeys.all });
-      void queryClient.invalidateQueries({ queryKey: inboxKeys.all });
-    },
+    onSettled: () => invalidateApprovals(queryClient),
+  });
+}
+
+export function useApproveInBulk(
+  selection: Approval[],
+): UseMutationResult<BulkApprovalResponse, Error, void> {
+  const { api, queryClient } = useSession();
+  const clientId = useClientId();
+  const approvals = selection.map(({ id, version }) => ({ id, version }));
+  return useMutation({
+    mutationFn: () => api.post('/approvals/bulk-approval', { body: { clientId, approvals } }),
+    onSuccess: ({ results }) =>
+      removeOutdatedRows(queryClient, results.flatMap((result) => result.approval ?? [])),
+    onSettled: () => invalidateApprovals(queryClient),
   });
 }
 
@@ -60,13 +82,13 @@ export function useDecideApproval({
   );
 }
 
-export function useEscalateApproval({
-  id,
-  version,
-}: Approval): ApprovalMutation<Fields<TransferInput>> {
+export function useTransferApproval(
+  { id, version }: Approval,
+  kind: TransferKind,
+): ApprovalMutation<Fields<TransferInput>> {
   const { api } = useSession();
   return useApprovalMutation((fields, clientId) =>
-    api.post('/approvals/{id}/escalation', {
+    api.post(kind === 'escalate' ? '/approvals/{id}/escalation' : '/approvals/{id}/reassignment', {
       path: { id },
       body: { ...fields, clientId, version },
     }),

@@ -1,7 +1,9 @@
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import type { Approval, ApprovalStatus } from '@/api/schema';
 import type { Tone } from '@/theme/tokens';
+import { formatDayAndTime, formatTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinParts } from '@/utils/text';
 
@@ -28,6 +30,13 @@ export function formatApprovalNumber({ number }: Pick<Approval, 'number'>): stri
 
 export function formatStep({ stepNumber, stepCount }: Approval): string | undefined {
   return stepCount > 1 ? t('approvals.step', { stepNumber, stepCount }) : undefined;
+}
+
+export function formatEscalationTime(escalatesAt: string, now: number): string {
+  const time = formatTime(escalatesAt);
+  if (dayjs(now).isSame(escalatesAt, 'day')) return t('approvals.escalates.today', { time });
+  if (dayjs(now).add(1, 'day').isSame(escalatesAt, 'day')) return t('approvals.escalates.tomorrow', { time });
+  return t('approvals.escalates.later', { time: formatDayAndTime(escalatesAt, now) });
 }
 
 /** Number, subject and amount on one line. */

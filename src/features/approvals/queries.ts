@@ -8,11 +8,14 @@ import { useHasPermission, useSession } from '@/auth/session-context';
 export const APPROVAL_QUEUES = ['pending', 'escalated', 'decided'] as const;
 export type ApprovalQueue = (typeof APPROVAL_QUEUES)[number];
 
+export const APPROVAL_SCOPES = ['mine', 'team'] as const;
+export type ApprovalScope = (typeof APPROVAL_SCOPES)[number];
+
 export const approvalKeys = {
   all: ['approval'],
-  counts: ['approval', 'counts'],
+  counts: (scope: ApprovalScope) => ['approval', 'counts', scope],
   requested: ['approval', 'requested'],
-  queue: (queue: ApprovalQueue) => ['approval', 'queue', queue],
+  queue: (queue: ApprovalQueue, scope: ApprovalScope) => ['approval', 'queue', queue, scope],
   detail: (id: string) => ['approval', 'detail', id],
   events: (id: string) => ['approval', 'events', id],
 };
@@ -34,11 +37,11 @@ function defineEventsQuery(api: ApiClient, id: string): QueryDefinition<Decision
   };
 }
 
-export function useApprovalQueue(queue: ApprovalQueue): PagedQuery<Approval> {
+export function useApprovalQueue(queue: ApprovalQueue, scope: ApprovalScope = 'mine'): PagedQuery<Approval> {
   const { api } = useSession();
   return usePagedQuery({
-    queryKey: approvalKeys.queue(queue),
-    fetchPage: (cursor) => api.get('/approvals', { query: { state: queue, cursor } }),
+    queryKey: approvalKeys.queue(queue, scope),
+    fetchPage: (cursor) => api.get('/approvals', { query: { state: queue, scope, cursor } }),
     enabled: useHasPermission('decide_approvals'),
   });
 }
@@ -51,12 +54,12 @@ export function useRequestedApprovals(): PagedQuery<Approval> {
   });
 }
 
-export function useApprovalCounts(): ApprovalCounts | undefined {
+export function useApprovalCounts(scope: ApprovalScope = 'mine'): ApprovalCounts | undefined {
   const { api } = useSession();
   const enabled = useHasPermission('decide_approvals');
   return useQuery({
-    queryKey: approvalKeys.counts,
-    queryFn: () => api.get('/approvals/counts'),
+    queryKey: approvalKeys.counts(scope),
+    queryFn: () => api.get('/approvals/counts', { query: { scope } }),
     enabled,
   }).data;
 }

@@ -9,7 +9,10 @@ import { SearchBox } from '@/components/form/text-box';
 import { Column } from '@/components/layout';
 import { OptionRow } from '@/components/rows';
 import { QueryPlaceholder } from '@/components/screen/query-content';
+import { describeAbsence, isCurrent } from '@/features/absence/presentation';
+import { useAbsences } from '@/features/absence/queries';
 import { joinParts } from '@/utils/text';
+import { useNow } from '@/utils/use-now';
 
 import { PersonAvatar } from './person-avatar';
 import { useDirectory } from './queries';
@@ -36,6 +39,8 @@ export function PersonPicker({
   const { t } = useTranslation();
   const { managerId } = useIdentity().user;
   const directory = useDirectory();
+  const absences = useAbsences().data;
+  const now = useNow();
   const [searchText, setSearchText] = useState('');
   const searchIndex = useMemo(
     () => new Fuse(directory.data ?? [], SEARCH_OPTIONS),
@@ -48,6 +53,14 @@ export function PersonPicker({
     : [...directory.data].sort((a, b) => Number(b.id === managerId) - Number(a.id === managerId));
   const members = isEligible ? matches.filter(isEligible) : matches;
 
+  function describeMember({ id, title, role }: Member): string {
+    const absence = absences?.find((entry) => entry.userId === id && isCurrent(entry, now));
+    return joinParts(
+      id === managerId && t('directory.yourManager'),
+      absence ? describeAbsence(absence, now) : (title ?? t(`directory.roles.${role}`)),
+    );
+  }
+
   return (
     <>
       <SearchBox label={searchLabel} value={searchText} onChangeText={setSearchText} />
@@ -57,10 +70,7 @@ export function PersonPicker({
             key={member.id}
             role={role}
             label={member.name}
-            description={joinParts(
-              member.id === managerId && t('directory.yourManager'),
-              member.title ?? t(`directory.roles.${member.role}`),
-            )}
+            description={describeMember(member)}
             leading={<PersonAvatar userId={member.id} name={member.name} />}
             isSelected={selectedIds.includes(member.id)}
             onPress={() => onSelect(member)}

@@ -1,2 +1,22 @@
-// SCAFFOLD
-export const absence = {} as const;
+export const absence = {
+  title: 'Time away',
+  hint: 'Choose who decides while you’re out',
+  awayToday: 'Away today',
+  awayUntil: 'Away until {{day}}',
+  awayFrom: 'Away from {{day}}',
+  coveredBy: 'covered by {{name}}',
+  whenSection: 'When you’re away',
+  whoSection: 'Who covers for you',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  lastDayTooEarly: 'The last day can’t be before the first.',
+  delegate: 'Delegate',
+  chooseDelegate: 'Choose an approver',
+  delegateRequired: 'Choose who covers for you.',
+  explanation:
+    'From your first day, waiting and new approvals go to this person, and stay with them until decided. Any that they asked for, or already have a step in, stay with you.',
+  saved: 'Time away saved',
+  end: 'I’m back',
+  cancel: 'Cancel time away',
+  ended: 'New approvals come to you',
+} as const;

@@ -16,7 +16,7 @@ use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
 use crate::records::{self, RecordType};
 use crate::state::AppState;
-use crate::{audit, inbox, search};
+use crate::{audit, chat, inbox, search};
 
 pub async fn create_approval(
     state: &AppState,
@@ -39,6 +39,10 @@ pub async fn create_approval(
     }
     for &approver_id in &input.approver_ids {
         require_approver(&mut transaction, actor.workspace_id, approver_id, "approverIds").await?;
+    }
+    if let Some(message_id) = input.source_message_id {
+        chat::require_visible_message(&mut transaction, actor, message_id, "sourceMessageId")
+            .await?;
     }
     if let Some(previous_id) = input.previous_approval_id {
         let previous =

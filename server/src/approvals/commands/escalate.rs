@@ -28,12 +28,12 @@ pub async fn escalate_approval(
     let before =
         load_for_action(&mut transaction, actor, id, ApprovalAction::Escalate, Some(input.version))
             .await?;
-    let excluded_ids = policy::list_excluded_target_ids(&before);
+    let excluded_ids = &before.excluded_escalation_ids;
     require_transfer_target(
         &mut transaction,
         actor.workspace_id,
         input.target_user_id,
-        &excluded_ids,
+        excluded_ids,
     )
     .await?;
 

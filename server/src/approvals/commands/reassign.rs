@@ -5,7 +5,6 @@ use super::transition::apply_transition;
 use crate::approvals::detail::load_detail;
 use crate::approvals::input::TransferInput;
 use crate::approvals::model::{Approval, ApprovalAction, ApprovalStatus};
-use crate::approvals::policy;
 use crate::approvals::trail::{DecisionEventAction, NewDecisionEvent, Transfer};
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse};
@@ -29,7 +28,7 @@ pub async fn reassign_approval(
         load_for_action(&mut transaction, actor, id, ApprovalAction::Reassign, Some(input.version))
             .await?;
     let target_user_id = input.target_user_id;
-    let excluded_ids = policy::list_excluded_reassignment_ids(&detail);
+    let excluded_ids = detail.excluded_reassignment_ids;
     require_transfer_target(&mut transaction, actor.workspace_id, target_user_id, &excluded_ids)
         .await?;
 

@@ -11,7 +11,7 @@ pub async fn get_approval(connection: &mut SqliteConnection, id: Uuid) -> sqlx::
     select_approvals!("number", "FROM approvals WHERE id = ?", id).fetch_one(connection).await
 }
 
-/// Leaves `allowed_actions` empty.
+/// Leaves empty the fields that `policy` computes.
 pub async fn get_detail(
     connection: &mut SqliteConnection,
     id: Uuid,
@@ -42,6 +42,8 @@ pub async fn get_detail(
         next_approval_id: row.next_approval_id,
         source_message_id: row.source_message_id,
         allowed_actions: Vec::new(),
+        excluded_escalation_ids: Vec::new(),
+        excluded_reassignment_ids: Vec::new(),
     })
 }
 

@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 
 use super::{build_approval_input, create_approval};
+use crate::chat::{create_channel, send_message};
 use crate::support::TestApp;
 
 async fn assert_refused(app: &TestApp, overrides: Value, field: &str) {
@@ -85,4 +86,15 @@ async fn requester_cannot_be_an_approver() {
         .post("/approvals", build_approval_input(&app, json!({})))
         .await
         .assert_invalid_field("approverIds");
+}
+
+#[tokio::test]
+async fn source_message_must_be_readable_by_the_requester() {
+    let app = TestApp::start().await;
+    let conversation = create_channel(&app).await;
+    let message = send_message(&app.requester, &conversation, "Can we buy a leveller?").await;
+    let fields = json!({ "sourceMessageId": message["id"] });
+    assert_eq!(create_approval(&app, fields.clone()).await["sourceMessageId"], message["id"]);
+    let response = app.auditor.post("/approvals", build_approval_input(&app, fields)).await;
+    response.assert_invalid_field("sourceMessageId");
 }

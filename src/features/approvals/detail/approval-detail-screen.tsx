@@ -2,9 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/api/connectivity';
 import { useSession } from '@/auth/session-context';
-import { IconButton } from '@/components/button';
 import { QueryContent } from '@/components/screen/query-content';
 import { ScrollContent } from '@/components/screen/scroll-content';
 import { StackScreen } from '@/components/screen/stack-screen';
@@ -15,8 +13,10 @@ import { formatApprovalNumber } from '../presentation';
 import { approvalKeys, useApproval } from '../queries';
 import { findNextApproval, useWaitingApprovals } from '../waiting-approvals';
 import { ApprovalFooter } from './approval-footer';
+import { ApprovalMenu } from './approval-menu';
 import { ApprovalOverview } from './approval-overview';
 import { type ApprovalSheetName, ApprovalSheets } from './approval-sheets';
+import { ClosedNotice } from './closed-notice';
 import { DecisionTrail } from './decision-trail';
 import { EarlierApproval } from './earlier-approval';
 
@@ -29,15 +29,14 @@ export function ApprovalDetailScreen(): ReactElement {
 function ApprovalDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { queryClient } = useSession();
-  const isOnline = useIsOnline();
   const query = useApproval(id);
   const waitingApprovals = useWaitingApprovals();
   const [sheetName, setSheetName] = useState<ApprovalSheetName | null>(null);
   const position = waitingApprovals.findIndex((approval) => approval.id === id) + 1;
-  const allowedActions = query.data?.allowedActions ?? [];
+  const canDecide = query.data?.allowedActions.includes('decide');
 
   function openNextApproval(): void {
-    const nextApproval = findNextApproval(waitingApprovals, id);
+    const nextApproval = canDecide && findNextApproval(waitingApprovals, id);
     setSheetName(null);
     if (nextApproval) router.setParams({ id: nextApproval.id });
     else navigateBack();
@@ -51,16 +50,7 @@ function ApprovalDetail({ id }: { id: string }): ReactElement {
           ? t('approvals.position', { position, total: waitingApprovals.length })
           : undefined
       }
-      actions={
-        allowedActions.includes('decide') && (
-          <IconButton
-            icon="chatbubble-outline"
-            label={t('approvals.actions.comment')}
-            disabled={!isOnline}
-            onPress={() => setSheetName('comment')}
-          />
-        )
-      }
+      actions={canDecide && query.data && <ApprovalMenu approval={query.data} onOpenSheet={setSheetName} />}
     >
       <QueryContent query={query}>
         {(approval) => (
@@ -70,6 +60,7 @@ function ApprovalDetail({ id }: { id: string }): ReactElement {
                 queryClient.refetchQueries({ queryKey: approvalKeys.all, type: 'active' })
               }
             >
+              <ClosedNotice approval={approval} />
               <ApprovalOverview approval={approval} />
               <SectionHeader title={t('approvals.trail.title')} />
               <DecisionTrail approval={approval} />

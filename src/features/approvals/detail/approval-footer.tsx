@@ -54,6 +54,9 @@ export function ApprovalFooter({ approval, onOpenSheet }: Props): ReactElement |
             <Button {...getButtonProps('withdraw')} variant="destructive" />
           )}
           <Button {...getButtonProps('comment')} variant="secondary" />
+          {allowedActions.includes('reassign') && (
+            <Button {...getButtonProps('reassign')} variant="secondary" />
+          )}
         </Row>
       </ScreenFooter>
     );

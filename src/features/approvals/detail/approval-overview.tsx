@@ -7,13 +7,16 @@ import { FeaturedCard } from '@/components/card';
 import { Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { StatusChip } from '@/components/status-chip';
+import { AttachmentList } from '@/features/attachments/attachment-view';
+import { SourceMessageLink } from '@/features/chat/source-message-link';
 import { PersonTile } from '@/features/directory/person-tile';
 import { formatDayAndTime, formatTimeRemaining } from '@/utils/dates';
 import { getDeadlineProgress } from '@/utils/deadline';
 import { formatMoney } from '@/utils/money';
+import { joinParts } from '@/utils/text';
 import { useNow } from '@/utils/use-now';
 
-import { formatStep, STATUS_TONES } from '../presentation';
+import { formatEscalationTime, formatStep, STATUS_TONES } from '../presentation';
 
 export function ApprovalOverview({ approval }: { approval: ApprovalDetail }): ReactElement {
   const { t } = useTranslation();
@@ -43,11 +46,13 @@ export function ApprovalOverview({ approval }: { approval: ApprovalDetail }): Re
             <ProgressBar {...progress} />
             <Row spread wrap>
               <AppText variant="captionStrong" tone={progress.tone}>
-                {formatTimeRemaining(deadline, now)}
+                {joinParts(formatTimeRemaining(deadline, now), formatDayAndTime(deadline, now))}
               </AppText>
-              <AppText variant="caption" tone="neutral">
-                {t('approvals.due', { time: formatDayAndTime(deadline, now) })}
-              </AppText>
+              {approval.escalatesAt && (
+                <AppText variant="caption" tone="neutral">
+                  {formatEscalationTime(approval.escalatesAt, now)}
+                </AppText>
+              )}
             </Row>
           </>
         )}
@@ -71,6 +76,8 @@ export function ApprovalOverview({ approval }: { approval: ApprovalDetail }): Re
           />
         )}
       </Row>
+      <AttachmentList attachments={approval.attachments} />
+      {approval.sourceMessageId && <SourceMessageLink messageId={approval.sourceMessageId} />}
     </>
   );
 }

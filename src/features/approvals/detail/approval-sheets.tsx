@@ -1,27 +1,27 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApprovalDetail, Decision, Member } from '@/api/schema';
+import type { ApprovalDetail, Decision } from '@/api/schema';
 import { textLimits } from '@/api/text-limits';
 import { AppText } from '@/components/app-text';
 import { FeaturedCard } from '@/components/card';
 import { ConfirmSheet } from '@/components/sheet/confirm-sheet';
 import { TextEntrySheet } from '@/components/sheet/text-entry-sheet';
 import { showToast } from '@/components/toast';
-import { PersonPicker } from '@/features/directory/person-picker';
 import { playLightHaptic } from '@/utils/haptics';
 import { formatMoney } from '@/utils/money';
 import { joinParts } from '@/utils/text';
 
 import {
+  type TransferKind,
   useCommentOnApproval,
   useDecideApproval,
-  useEscalateApproval,
   useWithdrawApproval,
 } from '../mutations';
 import { formatApprovalNumber, summarizeApproval } from '../presentation';
+import { TransferSheet } from './transfer-sheet';
 
-export type ApprovalSheetName = Decision | 'escalate' | 'comment' | 'withdraw';
+export type ApprovalSheetName = Decision | TransferKind | 'comment' | 'withdraw';
 
 type SheetProps = {
   approval: ApprovalDetail;
@@ -37,7 +37,7 @@ export function ApprovalSheets({
 }: SheetProps & { name: ApprovalSheetName }): ReactElement {
   // The user confirms the version that they saw; a change that arrives meanwhile is a conflict.
   const [approval] = useState(latestApproval);
-  if (name === 'escalate') return <EscalationSheet approval={approval} {...callbacks} />;
+  if (name === 'escalate' || name === 'reassign') return <TransferSheet approval={approval} kind={name} {...callbacks} />;
   if (name === 'comment') return <CommentSheet approval={approval} {...callbacks} />;
   if (name === 'withdraw') return <WithdrawalSheet approval={approval} {...callbacks} />;
   return <DecisionSheet approval={approval} action={name} {...callbacks} />;
@@ -83,52 +83,6 @@ function DecisionSheet({
           </AppText>
         )}
       </FeaturedCard>
-    </TextEntrySheet>
-  );
-}
-
-function EscalationSheet({ approval, onHandled, onClose }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const mutation = useEscalateApproval(approval);
-  const [target, setTarget] = useState<Member>();
-  const involvedIds = [
-    approval.requesterId,
-    approval.escalatedToId,
-    ...approval.steps.map((step) => step.approverId),
-  ];
-
-  function escalateApproval(reason: string): void {
-    if (!target) return;
-    const onSuccess = (): void => {
-      showToast({ message: t('approvals.escalation.done', { name: target.name }) });
-      onHandled();
-    };
-    mutation.mutate({ targetUserId: target.id, reason }, { onSuccess });
-  }
-
-  return (
-    <TextEntrySheet
-      title={t('approvals.actions.escalate')}
-      subtitle={summarizeApproval(approval)}
-      label={t('approvals.escalation.reason')}
-      limits={textLimits.Reason}
-      submitLabel={
-        target
-          ? t('approvals.escalation.confirm', { name: target.name })
-          : t('approvals.escalation.chooseTarget')
-      }
-      isSubmitDisabled={!target}
-      isSubmitting={mutation.isPending}
-      error={mutation.error}
-      onSubmit={escalateApproval}
-      onClose={onClose}
-    >
-      <PersonPicker
-        searchLabel={t('approvals.escalation.findApprover')}
-        selectedIds={target ? [target.id] : []}
-        isEligible={(member) => member.canDecideApprovals && !involvedIds.includes(member.id)}
-        onSelect={setTarget}
-      />
     </TextEntrySheet>
   );
 }

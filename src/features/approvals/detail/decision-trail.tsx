@@ -27,17 +27,25 @@ function buildEventEntry(
   approval: ApprovalDetail,
   now: number,
 ): TimelineEntry {
+  const names = {
+    actor: event.actorName ?? t('common.appName'),
+    source: event.sourceUserName ?? '',
+    target: event.targetUserName ?? '',
+    stepNumber: event.stepNumber,
+  };
+  const entry = { key: event.id, ...EVENT_APPEARANCE[event.action], time: formatPastTime(event.at, now) };
+  if (event.transferCause) {
+    return {
+      ...entry,
+      title: t(`approvals.trail.causes.${event.transferCause}.title`, names),
+      note: t(`approvals.trail.causes.${event.transferCause}.note`, names),
+    };
+  }
   const sentence =
     event.action === 'approved' && approval.stepCount > 1 ? 'approvedStep' : event.action;
   return {
-    key: event.id,
-    ...EVENT_APPEARANCE[event.action],
-    title: t(`approvals.trail.${sentence}`, {
-      actor: event.actorName ?? t('common.appName'),
-      target: event.targetUserName ?? '',
-      stepNumber: event.stepNumber,
-    }),
-    time: formatPastTime(event.at, now),
+    ...entry,
+    title: t(`approvals.trail.${sentence}`, names),
     note: event.comment && `“${event.comment}”`,
   };
 }

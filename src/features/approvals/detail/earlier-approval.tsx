@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ApprovalDetail } from '@/api/schema';
 import { AppText } from '@/components/app-text';
 import { RowGroup } from '@/components/card';
-import { Column } from '@/components/layout';
+import { ChangeRow } from '@/components/change-row';
 import { SectionHeader } from '@/components/section-header';
 import { spacing } from '@/theme/tokens';
 import { formatDayAndTime } from '@/utils/dates';
@@ -16,7 +16,7 @@ import { formatApprovalNumber } from '../presentation';
 import { useApproval } from '../queries';
 import { DecisionTrail } from './decision-trail';
 
-const COMPARED_FIELDS = ['subject', 'amount', 'summary', 'approvers', 'deadline'] as const;
+const COMPARED_FIELDS = ['subject', 'amount', 'summary', 'attachments', 'approvers', 'deadline'] as const;
 
 function formatFields(
   approval: ApprovalDetail,
@@ -26,6 +26,7 @@ function formatFields(
     subject: approval.subject,
     amount: approval.amount ? formatMoney(approval.amount) : t('approvals.revision.none'),
     summary: approval.summary || t('approvals.revision.none'),
+    attachments: approval.attachments.map(({ fileName }) => fileName).join(', ') || t('approvals.revision.none'),
     approvers: approval.steps.map((step) => step.approverName).join(', '),
     deadline: formatDayAndTime(approval.deadline, now),
   };
@@ -51,22 +52,12 @@ export function EarlierApproval({
       <SectionHeader title={t('approvals.revision.title')} />
       <RowGroup>
         {changedFields.length === 0 && (
-          <AppText tone="neutral" style={styles.change}>
+          <AppText tone="neutral" style={styles.unchanged}>
             {t('approvals.revision.unchanged')}
           </AppText>
         )}
         {changedFields.map((field) => (
-          <Column key={field} accessible style={styles.change}>
-            <AppText variant="caption" tone="neutral">
-              {t(`approvals.form.${field}`)}
-            </AppText>
-            <AppText tone="neutral" style={styles.before}>
-              {before[field]}
-            </AppText>
-            <AppText variant="rowTitle" tone="primary">
-              {after[field]}
-            </AppText>
-          </Column>
+          <ChangeRow key={field} label={t(`approvals.form.${field}`)} before={before[field]} after={after[field]} />
         ))}
       </RowGroup>
       <SectionHeader
@@ -78,6 +69,5 @@ export function EarlierApproval({
 }
 
 const styles = StyleSheet.create({
-  change: { paddingVertical: spacing.md, gap: 2 },
-  before: { textDecorationLine: 'line-through' },
+  unchanged: { paddingVertical: spacing.md },
 });

@@ -11,9 +11,10 @@ import { ApprovalForm } from './approval-form';
 
 export function NewApprovalScreen(): ReactElement {
   const { t } = useTranslation();
+  const { title, sourceMessageId } = useLocalSearchParams<{ title?: string; sourceMessageId?: string }>();
   return (
     <StackScreen title={t('approvals.form.title')}>
-      <ApprovalForm />
+      <ApprovalForm initialSubject={title} sourceMessageId={sourceMessageId} />
     </StackScreen>
   );
 }

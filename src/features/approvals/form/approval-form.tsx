@@ -11,6 +11,7 @@ import { FormSection } from '@/components/form/form-section';
 import { TextField } from '@/components/form/text-field';
 import { applyFieldErrors, buildTextRules } from '@/components/form/validation';
 import { showToast } from '@/components/toast';
+import { AttachmentsField } from '@/features/attachments/attachments-field';
 import { formatMoneyInput, parseMoney } from '@/utils/money';
 
 import { useCreateApproval } from '../mutations';
@@ -18,12 +19,14 @@ import { type ApprovalFormValues, buildInitialValues } from './approval-form-val
 import { ApproversField } from './approvers-field';
 import { DeadlineField } from './deadline-field';
 
-export function ApprovalForm({ previous }: { previous?: ApprovalDetail }): ReactElement {
+type Props = { previous?: ApprovalDetail; initialSubject?: string; sourceMessageId?: string };
+
+export function ApprovalForm({ previous, initialSubject, sourceMessageId }: Props): ReactElement {
   const { t } = useTranslation();
   const { workspace } = useIdentity();
   const currency = previous?.amount?.currency ?? workspace.currency;
   const mutation = useCreateApproval();
-  const form = useForm<ApprovalFormValues>({ defaultValues: buildInitialValues(previous) });
+  const form = useForm<ApprovalFormValues>({ defaultValues: buildInitialValues(previous, initialSubject) });
   const { control, formState } = form;
 
   function validateAmount(text: string): string | true {
@@ -38,9 +41,9 @@ export function ApprovalForm({ previous }: { previous?: ApprovalDetail }): React
     router.replace({ pathname: '/approvals/[id]', params: { id } });
   }
 
-  const submitForm = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit(({ amount, attachments, ...values }) =>
     mutation.mutate(
-      { ...values, amount: parseMoney(values.amount, currency), previousApprovalId: previous?.id },
+      { ...values, amount: parseMoney(amount, currency), attachmentIds: attachments.map((attachment) => attachment.id), previousApprovalId: previous?.id, sourceMessageId },
       { onSuccess: openCreatedApproval, onError: (error) => applyFieldErrors(form, error) },
     ),
   );
@@ -77,6 +80,7 @@ export function ApprovalForm({ previous }: { previous?: ApprovalDetail }): React
           inputMode="decimal"
           isOptional
         />
+        <AttachmentsField control={control} name="attachments" />
       </FormSection>
       <FormSection number={2} title={t('approvals.form.whoSection')}>
         <ApproversField control={control} />

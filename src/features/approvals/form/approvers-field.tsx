@@ -73,7 +73,7 @@ export function ApproversField({
       {isPickerOpen && (
         <Sheet title={t('approvals.form.addApprover')} onClose={() => setIsPickerOpen(false)}>
           <PersonPicker
-            searchLabel={t('approvals.escalation.findApprover')}
+            searchLabel={t('approvals.findApprover')}
             selectedIds={[]}
             isEligible={(member) =>
               member.canDecideApprovals && member.id !== userId && !field.value.includes(member.id)
