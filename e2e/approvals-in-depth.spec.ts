@@ -20,11 +20,16 @@ test('a manager reassigns an approval from the team queue', async ({ page, works
   await expect(findButton(page, new RegExp(`${SUBJECT}.*Ruth Adler`))).toBeVisible();
 });
 
-test('a bulk approval confirms totals per currency, and reports each result', async ({ page, workspace }) => {
+test('a bulk approval confirms totals per currency, and reports each result', async ({
+  page,
+  workspace,
+}) => {
   const { approver } = workspace.people;
   await createApproval(workspace, { amount: { minorUnits: 10_000, currency: 'USD' } });
   await createApproval(workspace, { amount: { minorUnits: 2550, currency: 'USD' } });
-  const rejected = await createApproval(workspace, { amount: { minorUnits: 700, currency: 'EUR' } });
+  const rejected = await createApproval(workspace, {
+    amount: { minorUnits: 700, currency: 'EUR' },
+  });
   await signIn(page, approver);
   await openTab(page, 'Approvals');
   await tapButton(page, 'Select');
@@ -39,7 +44,11 @@ test('a bulk approval confirms totals per currency, and reports each result', as
   await expect(findText(page, 'Nothing to decide.')).toBeVisible();
 });
 
-test('case 11: a delegate receives a waiting approval, and the trail says why', async ({ page, workspace, openSecondDevice }) => {
+test('case 11: a delegate receives a waiting approval, and the trail says why', async ({
+  page,
+  workspace,
+  openSecondDevice,
+}) => {
   await createApproval(workspace);
   await signIn(page, workspace.people.approver);
   await page.goto('/settings');
@@ -63,10 +72,16 @@ test('the person picker says who is away and who covers', async ({ page, workspa
   await signIn(page, member);
   await page.goto('/approvals/new');
   await tapButton(page, 'Add an approver');
-  await expect(page.getByRole('radio', { name: /Tomas Berg/ })).toContainText(/Away until \w+ · covered by Maya Okafor/);
+  await expect(page.getByRole('radio', { name: /Tomas Berg/ })).toContainText(
+    /Away until \w+ · covered by Maya Okafor/,
+  );
 });
 
-test('the detail announces the automatic escalation, and the trail records it', async ({ page, workspace, server }) => {
+test('the detail announces the automatic escalation, and the trail records it', async ({
+  page,
+  workspace,
+  server,
+}) => {
   const { id } = await createApproval(workspace);
   await signIn(page, workspace.people.member);
   await page.goto(`/approvals/${id}`);
@@ -77,7 +92,11 @@ test('the detail announces the automatic escalation, and the trail records it', 
 });
 
 test('an approval opened after its decision says who decided it', async ({ page, workspace }) => {
-  const { id } = await decideApproval(workspace.people.approver, await createApproval(workspace), 'approved');
+  const { id } = await decideApproval(
+    workspace.people.approver,
+    await createApproval(workspace),
+    'approved',
+  );
   await signIn(page, workspace.people.manager);
   await page.goto(`/approvals/${id}`);
   await expect(findText(page, /Approved by Tomas Berg.*Nothing is left to decide/)).toBeVisible();
@@ -86,7 +105,7 @@ test('an approval opened after its decision says who decided it', async ({ page,
 test('a file attached in the form is listed on the approval', async ({ page, workspace }) => {
   await signIn(page, workspace.people.member);
   await page.goto('/approvals/new?title=Leveller');
-  await tapButton(page, /^Attach/);
+  await tapButton(page, 'Add a file or photo');
   await pickSampleFile(page, 'pdf');
   await tapButton(page, 'Add an approver');
   await page.getByRole('radio', { name: /Tomas Berg/ }).click();

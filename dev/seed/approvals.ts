@@ -188,23 +188,28 @@ function listOpenStories({
   ];
 }
 
-function convertStoryToEvents(serverUrl: string, {
-  subject,
-  summary,
-  dollars,
-  pdfName,
-  requester,
-  approvers,
-  hoursAgo,
-  dueInHours,
-  steps = [],
-}: Story): SeedEvent[] {
+function convertStoryToEvents(
+  serverUrl: string,
+  {
+    subject,
+    summary,
+    dollars,
+    pdfName,
+    requester,
+    approvers,
+    hoursAgo,
+    dueInHours,
+    steps = [],
+  }: Story,
+): SeedEvent[] {
   let approval: ApprovalDetail;
 
   async function createApproval(): Promise<void> {
     const amount = dollars ? { minorUnits: dollars * 100, currency: 'USD' } : null;
     const approverIds = approvers.map((approver) => approver.id);
-    const attachmentIds = pdfName ? [(await uploadSampleFile(serverUrl, requester, 'pdf', pdfName)).id] : [];
+    const attachmentIds = pdfName
+      ? [(await uploadSampleFile(serverUrl, requester, 'pdf', pdfName)).id]
+      : [];
     const body = {
       clientId: randomUUID(),
       subject,
@@ -254,7 +259,9 @@ export function listApprovalEvents(context: SeedContext): SeedEvent[] {
     [260, 100].map((hoursAgo) => ({ hoursAgo, run: () => person.api.post('/inbox/read-all') }));
   const { priya, leo, hana } = context.people;
   return [
-    ...[...listPastStories(context), ...listOpenStories(context)].flatMap((story) => convertStoryToEvents(context.serverUrl, story)),
+    ...[...listPastStories(context), ...listOpenStories(context)].flatMap((story) =>
+      convertStoryToEvents(context.serverUrl, story),
+    ),
     buildAbsenceEvent(context),
     ...[priya, leo, hana].flatMap(readOldItems),
   ];

@@ -31,14 +31,24 @@ test('team queue and reassignment', async ({ page, sample }) => {
 test('approving in bulk', async ({ page, workspace }) => {
   const { approver, manager } = workspace.people;
   const buildAmount = (minorUnits: number, currency = 'USD') => ({ minorUnits, currency });
-  await createApproval(workspace, { amount: buildAmount(1_890_000), approverIds: [approver.id, manager.id] });
+  await createApproval(workspace, {
+    amount: buildAmount(1_890_000),
+    approverIds: [approver.id, manager.id],
+  });
   await createApproval(workspace, { subject: 'Pallet wrap', amount: buildAmount(315_000) });
-  const rejected = await createApproval(workspace, { subject: 'Rotterdam customs fee', amount: buildAmount(64_050, 'EUR') });
-  await createApproval(workspace, { subject: 'Contractor badge '.repeat(12).slice(0, 200), deadline: getTimeInHours(30) });
+  const rejected = await createApproval(workspace, {
+    subject: 'Rotterdam customs fee',
+    amount: buildAmount(64_050, 'EUR'),
+  });
+  await createApproval(workspace, {
+    subject: 'Contractor badge '.repeat(12).slice(0, 200),
+    deadline: getTimeInHours(30),
+  });
   await signIn(page, approver);
   await openTab(page, 'Approvals');
   await tapButton(page, 'Select');
-  for (const name of [/Replace dock/, /Pallet wrap/, /Rotterdam/]) await page.getByRole('checkbox', { name }).click();
+  for (const name of [/Replace dock/, /Pallet wrap/, /Rotterdam/])
+    await page.getByRole('checkbox', { name }).click();
   await captureScreen(page, 'approvals-selection');
   await tapButton(page, /^Approve 3/);
   await captureScreen(page, 'approvals-bulk-confirmation');

@@ -30,7 +30,11 @@ type Props = {
   onToggle?: (id: string) => void;
 };
 
-export const ApprovalRow = memo(function ApprovalRow({ approval, isSelected, onToggle }: Props): ReactElement {
+export const ApprovalRow = memo(function ApprovalRow({
+  approval,
+  isSelected,
+  onToggle,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const getDisplayName = useDisplayName();

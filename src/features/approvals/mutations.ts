@@ -1,4 +1,9 @@
-import { type InfiniteData, type QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
 import { type Page, updatePages } from '@/api/pagination';
 import type {
@@ -24,8 +29,9 @@ function removeOutdatedRows(queryClient: QueryClient, changedApprovals: Approval
   const isOutdated = (row: Approval): boolean =>
     changedApprovals.some(({ id, version }) => row.id === id && row.version !== version);
   for (const queue of ['pending', 'escalated'] as const) {
-    queryClient.setQueryData<InfiniteData<Page<Approval>>>(approvalKeys.queue(queue, 'mine'), (data) =>
-      updatePages(data, (rows) => rows.filter((row) => !isOutdated(row))),
+    queryClient.setQueryData<InfiniteData<Page<Approval>>>(
+      approvalKeys.queue(queue, 'mine'),
+      (data) => updatePages(data, (rows) => rows.filter((row) => !isOutdated(row))),
     );
   }
 }
@@ -60,7 +66,10 @@ export function useApproveInBulk(
   return useMutation({
     mutationFn: () => api.post('/approvals/bulk-approval', { body: { clientId, approvals } }),
     onSuccess: ({ results }) =>
-      removeOutdatedRows(queryClient, results.flatMap((result) => result.approval ?? [])),
+      removeOutdatedRows(
+        queryClient,
+        results.flatMap((result) => result.approval ?? []),
+      ),
     onSettled: () => invalidateApprovals(queryClient),
   });
 }

@@ -35,7 +35,8 @@ export function formatStep({ stepNumber, stepCount }: Approval): string | undefi
 export function formatEscalationTime(escalatesAt: string, now: number): string {
   const time = formatTime(escalatesAt);
   if (dayjs(now).isSame(escalatesAt, 'day')) return t('approvals.escalates.today', { time });
-  if (dayjs(now).add(1, 'day').isSame(escalatesAt, 'day')) return t('approvals.escalates.tomorrow', { time });
+  if (dayjs(now).add(1, 'day').isSame(escalatesAt, 'day'))
+    return t('approvals.escalates.tomorrow', { time });
   return t('approvals.escalates.later', { time: formatDayAndTime(escalatesAt, now) });
 }
 

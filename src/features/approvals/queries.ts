@@ -37,7 +37,10 @@ function defineEventsQuery(api: ApiClient, id: string): QueryDefinition<Decision
   };
 }
 
-export function useApprovalQueue(queue: ApprovalQueue, scope: ApprovalScope = 'mine'): PagedQuery<Approval> {
+export function useApprovalQueue(
+  queue: ApprovalQueue,
+  scope: ApprovalScope = 'mine',
+): PagedQuery<Approval> {
   const { api } = useSession();
   return usePagedQuery({
     queryKey: approvalKeys.queue(queue, scope),

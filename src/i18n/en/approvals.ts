@@ -8,7 +8,11 @@ export const approvals = {
   position: '{{position}} of {{total}} waiting for you',
   queues: { pending: 'Pending', escalated: 'Escalated', decided: 'Decided' },
   scopes: { mine: 'Mine', team: 'Team' },
-  sortOrder: { pending: 'Earliest deadline first', escalated: 'Earliest deadline first', decided: 'Latest decision first' },
+  sortOrder: {
+    pending: 'Earliest deadline first',
+    escalated: 'Earliest deadline first',
+    decided: 'Latest decision first',
+  },
   statuses: {
     pending: 'Pending',
     escalated: 'Escalated',
@@ -126,8 +130,14 @@ export const approvals = {
     withdrawn: '{{actor}} withdrew the request',
     causes: {
       absence: { title: 'Delegated to {{target}}', note: 'Covering while {{source}} is away' },
-      deactivation: { title: 'Handed over to {{target}}', note: '{{source}} left the workspace' },
-      overdue: { title: 'Escalated to {{target}}', note: 'Automatically, because it was overdue with {{source}}' },
+      deactivation: {
+        title: 'Handed over to {{target}}',
+        note: '{{source}} no longer decides approvals here',
+      },
+      overdue: {
+        title: 'Escalated to {{target}}',
+        note: 'Automatically, because it was overdue with {{source}}',
+      },
     },
     waitingForYou: 'Waiting for you',
     waitingFor: 'Waiting for {{name}}',

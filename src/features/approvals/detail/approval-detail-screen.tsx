@@ -50,7 +50,9 @@ function ApprovalDetail({ id }: { id: string }): ReactElement {
           ? t('approvals.position', { position, total: waitingApprovals.length })
           : undefined
       }
-      actions={canDecide && query.data && <ApprovalMenu approval={query.data} onOpenSheet={setSheetName} />}
+      actions={
+        canDecide && query.data && <ApprovalMenu approval={query.data} onOpenSheet={setSheetName} />
+      }
     >
       <QueryContent query={query}>
         {(approval) => (

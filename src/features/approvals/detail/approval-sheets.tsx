@@ -37,7 +37,8 @@ export function ApprovalSheets({
 }: SheetProps & { name: ApprovalSheetName }): ReactElement {
   // The user confirms the version that they saw; a change that arrives meanwhile is a conflict.
   const [approval] = useState(latestApproval);
-  if (name === 'escalate' || name === 'reassign') return <TransferSheet approval={approval} kind={name} {...callbacks} />;
+  if (name === 'escalate' || name === 'reassign')
+    return <TransferSheet approval={approval} kind={name} {...callbacks} />;
   if (name === 'comment') return <CommentSheet approval={approval} {...callbacks} />;
   if (name === 'withdraw') return <WithdrawalSheet approval={approval} {...callbacks} />;
   return <DecisionSheet approval={approval} action={name} {...callbacks} />;

@@ -16,7 +16,7 @@ export function ClosedNotice({ approval }: { approval: ApprovalDetail }): ReactE
   const { status, decidedAt, steps, stepNumber, requesterName } = approval;
   if (status === 'pending' || status === 'escalated' || !decidedAt) return null;
 
-  const name = status === 'withdrawn' ? requesterName : steps[stepNumber - 1]?.approverName;
+  const name = status === 'withdrawn' ? requesterName : (steps[stepNumber - 1]?.approverName ?? '');
   const outcome = joinParts(
     t(`approvals.closed.${status}`, { name }),
     formatDayAndTime(decidedAt, now),

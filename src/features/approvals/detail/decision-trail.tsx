@@ -33,7 +33,11 @@ function buildEventEntry(
     target: event.targetUserName ?? '',
     stepNumber: event.stepNumber,
   };
-  const entry = { key: event.id, ...EVENT_APPEARANCE[event.action], time: formatPastTime(event.at, now) };
+  const entry = {
+    key: event.id,
+    ...EVENT_APPEARANCE[event.action],
+    time: formatPastTime(event.at, now),
+  };
   if (event.transferCause) {
     return {
       ...entry,

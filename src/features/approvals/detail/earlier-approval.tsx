@@ -16,7 +16,14 @@ import { formatApprovalNumber } from '../presentation';
 import { useApproval } from '../queries';
 import { DecisionTrail } from './decision-trail';
 
-const COMPARED_FIELDS = ['subject', 'amount', 'summary', 'attachments', 'approvers', 'deadline'] as const;
+const COMPARED_FIELDS = [
+  'subject',
+  'amount',
+  'summary',
+  'attachments',
+  'approvers',
+  'deadline',
+] as const;
 
 function formatFields(
   approval: ApprovalDetail,
@@ -26,7 +33,9 @@ function formatFields(
     subject: approval.subject,
     amount: approval.amount ? formatMoney(approval.amount) : t('approvals.revision.none'),
     summary: approval.summary || t('approvals.revision.none'),
-    attachments: approval.attachments.map(({ fileName }) => fileName).join(', ') || t('approvals.revision.none'),
+    attachments:
+      approval.attachments.map(({ fileName }) => fileName).join(', ') ||
+      t('approvals.revision.none'),
     approvers: approval.steps.map((step) => step.approverName).join(', '),
     deadline: formatDayAndTime(approval.deadline, now),
   };
@@ -57,7 +66,12 @@ export function EarlierApproval({
           </AppText>
         )}
         {changedFields.map((field) => (
-          <ChangeRow key={field} label={t(`approvals.form.${field}`)} before={before[field]} after={after[field]} />
+          <ChangeRow
+            key={field}
+            label={t(`approvals.form.${field}`)}
+            before={before[field]}
+            after={after[field]}
+          />
         ))}
       </RowGroup>
       <SectionHeader

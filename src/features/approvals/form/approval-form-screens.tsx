@@ -11,7 +11,10 @@ import { ApprovalForm } from './approval-form';
 
 export function NewApprovalScreen(): ReactElement {
   const { t } = useTranslation();
-  const { title, sourceMessageId } = useLocalSearchParams<{ title?: string; sourceMessageId?: string }>();
+  const { title, sourceMessageId } = useLocalSearchParams<{
+    title?: string;
+    sourceMessageId?: string;
+  }>();
   return (
     <StackScreen title={t('approvals.form.title')}>
       <ApprovalForm initialSubject={title} sourceMessageId={sourceMessageId} />

@@ -15,7 +15,10 @@ export type ApprovalFormValues = {
 };
 
 /** An empty form, or one filled from the approval that it revises. */
-export function buildInitialValues(previous?: ApprovalDetail, initialSubject = ''): ApprovalFormValues {
+export function buildInitialValues(
+  previous?: ApprovalDetail,
+  initialSubject = '',
+): ApprovalFormValues {
   const defaultDeadline = dayjs().add(1, 'day').startOf('day').hour(DEADLINE_HOUR).toISOString();
   return {
     subject: previous?.subject ?? initialSubject,

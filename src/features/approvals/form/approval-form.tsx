@@ -26,7 +26,9 @@ export function ApprovalForm({ previous, initialSubject, sourceMessageId }: Prop
   const { workspace } = useIdentity();
   const currency = previous?.amount?.currency ?? workspace.currency;
   const mutation = useCreateApproval();
-  const form = useForm<ApprovalFormValues>({ defaultValues: buildInitialValues(previous, initialSubject) });
+  const form = useForm<ApprovalFormValues>({
+    defaultValues: buildInitialValues(previous, initialSubject),
+  });
   const { control, formState } = form;
 
   function validateAmount(text: string): string | true {
@@ -43,7 +45,13 @@ export function ApprovalForm({ previous, initialSubject, sourceMessageId }: Prop
 
   const submitForm = form.handleSubmit(({ amount, attachments, ...values }) =>
     mutation.mutate(
-      { ...values, amount: parseMoney(amount, currency), attachmentIds: attachments.map((attachment) => attachment.id), previousApprovalId: previous?.id, sourceMessageId },
+      {
+        ...values,
+        amount: parseMoney(amount, currency),
+        attachmentIds: attachments.map((attachment) => attachment.id),
+        previousApprovalId: previous?.id,
+        sourceMessageId,
+      },
       { onSuccess: openCreatedApproval, onError: (error) => applyFieldErrors(form, error) },
     ),
   );
