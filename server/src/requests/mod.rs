@@ -13,6 +13,7 @@ mod sla_alerts;
 mod types;
 
 pub use commands::hand_over_open_work;
+pub use model::RequestStatus;
 pub use queries::{list_open_work_titles, list_unactionable_titles, list_viewer_ids};
 pub use routes::build_router;
 pub use sla_alerts::run_due_jobs;

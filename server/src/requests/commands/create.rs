@@ -13,7 +13,7 @@ use crate::requests::types::{self, parse_field_values};
 use crate::requests::{notifications, queries};
 use crate::sla::{self, SlaDeadlines};
 use crate::state::AppState;
-use crate::{attachments, search};
+use crate::{attachments, chat, search};
 
 pub async fn create_request(
     state: &AppState,
@@ -36,6 +36,10 @@ pub async fn create_request(
                 ApiError::invalid_field("typeId", "This kind of request isn’t available.")
             })?;
     input.fields = parse_field_values(&request_type.field_schema, input.fields)?;
+    if let Some(message_id) = input.source_message_id {
+        chat::require_visible_message(&mut transaction, actor, message_id, "sourceMessageId")
+            .await?;
+    }
 
     let calendar = sla::load_calendar(&mut transaction, actor.workspace_id).await?;
     let deadlines =
