@@ -45,6 +45,8 @@ export type OutboxHandler<Payload = unknown, Response = unknown> = {
   listDependentIds?(entry: OutboxEntry<Payload>, entries: OutboxEntry[]): string[];
   /** The entry's row in the list of pending changes. */
   describe(entry: OutboxEntry<Payload>): EntryDescription;
+  /** Defaults to true. A refused entry that cannot be edited can be sent again as it is. */
+  canEdit?(entry: OutboxEntry<Payload>): boolean;
   /** Opens the screen where the user corrects a refused entry. */
   edit(entry: OutboxEntry<Payload>): void;
 };

@@ -1,3 +1,4 @@
+import { taskOutboxHandler } from '@/features/tasks/task-outbox';
 import type { OutboxHandler } from '@/outbox/outbox-entry';
 
-export const OUTBOX_HANDLERS: OutboxHandler[] = [];
+export const OUTBOX_HANDLERS: OutboxHandler[] = [taskOutboxHandler];

@@ -23,6 +23,15 @@ export function RefusalActions({ entry, refusal, handler }: Props): ReactElement
     outbox.discard([entry.clientId, ...dependentIds]).catch(showErrorToast);
   }
 
+  const editAction = {
+    label: t(refusal.code === 'version_conflict' ? 'outbox.review' : 'outbox.edit'),
+    onPress: () => handler.edit(entry),
+  };
+  const retryAction = {
+    label: t('common.retry'),
+    onPress: () => void outbox.resend(entry.clientId).catch(showErrorToast),
+  };
+
   return (
     <>
       <Notice icon="alert-circle" tone="error" message={refusal.message} />
@@ -38,8 +47,7 @@ export function RefusalActions({ entry, refusal, handler }: Props): ReactElement
           fill
           isCompact
           variant="secondary"
-          label={t(refusal.code === 'version_conflict' ? 'outbox.review' : 'outbox.edit')}
-          onPress={() => handler.edit(entry)}
+          {...((handler.canEdit?.(entry) ?? true) ? editAction : retryAction)}
         />
       </Row>
       {isConfirming && (

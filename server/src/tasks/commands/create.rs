@@ -2,7 +2,6 @@ use uuid::Uuid;
 
 use super::guards::validate_fields;
 use super::transition::store_new_task;
-use crate::audit;
 use crate::auth::Actor;
 use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
@@ -12,6 +11,7 @@ use crate::tasks::input::NewTask;
 use crate::tasks::model::{TaskFields, TaskIdentity, TaskPriority, TaskStatus};
 use crate::tasks::queries;
 use crate::timestamp::Timestamp;
+use crate::{audit, chat};
 
 pub async fn create_task(
     state: &AppState,
@@ -32,6 +32,10 @@ pub async fn create_task(
     }
     let fields = input.to_fields();
     validate_fields(&mut transaction, actor, &fields, None).await?;
+    if let Some(message_id) = input.source_message_id {
+        chat::require_visible_message(&mut transaction, actor, message_id, "sourceMessageId")
+            .await?;
+    }
 
     let identity = TaskIdentity {
         id,

@@ -5,9 +5,8 @@ use sqlx::SqliteConnection;
 
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
-use crate::members;
 use crate::tasks::model::{Task, TaskAction, TaskFields, TaskStatus};
-use crate::tasks::queries;
+use crate::{members, projects};
 
 pub fn require_action(task: &Task, action: TaskAction) -> ApiResult<()> {
     if !task.allowed_actions.contains(&action) {
@@ -52,10 +51,8 @@ pub async fn validate_fields(
     }
     if let Some(project_id) = fields.project_id
         && current.is_none_or(|current| current.project_id != fields.project_id)
-        && !queries::can_select_project(connection, actor, project_id).await?
     {
-        return Err(ApiError::invalid_field("projectId", "Choose one of your projects.")
-            .with_detail(format!("projectId: project {project_id} is not selectable")));
+        projects::require_selectable_project(connection, actor, project_id).await?;
     }
     Ok(())
 }

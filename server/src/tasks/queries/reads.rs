@@ -62,23 +62,6 @@ pub async fn list_team_member_ids(
     .await
 }
 
-pub async fn can_select_project(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    project_id: Uuid,
-) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-            SELECT 1 FROM selectable_projects WHERE workspace_id = ? AND project_id = ? AND viewer_id = ?
-        ) AS "can_select!: bool""#,
-        actor.workspace_id,
-        project_id,
-        actor.user_id
-    )
-    .fetch_one(connection)
-    .await
-}
-
 pub async fn list_open_tasks(
     connection: &mut SqliteConnection,
     workspace_id: Uuid,

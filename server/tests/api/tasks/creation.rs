@@ -69,3 +69,10 @@ async fn blocked_task_needs_a_reason() {
     let app = TestApp::start().await;
     post_task(&app, json!({ "status": "blocked" })).await.assert_invalid_field("blockedReason");
 }
+
+#[tokio::test]
+async fn source_message_that_the_caller_cannot_read_is_refused() {
+    let app = TestApp::start().await;
+    let response = post_task(&app, json!({ "sourceMessageId": Uuid::new_v4() })).await;
+    response.assert_invalid_field("sourceMessageId");
+}
