@@ -5,6 +5,7 @@ import type { InboxCounts } from '@/api/schema';
 import { FigureTile } from '@/components/figure-tile';
 import { FilterChips } from '@/components/filter-chips';
 import { Row } from '@/components/layout';
+import { AlertOffer } from '@/features/alerts/alert-permission-card';
 
 import type { InboxFilter } from './queries';
 
@@ -24,6 +25,7 @@ export function InboxToolbar({ counts, filter, onFilterChange }: Props): ReactEl
   const { t } = useTranslation();
   return (
     <>
+      <AlertOffer />
       {counts && counts.totalCount > 0 && (
         <Row>
           {TILES.map((tile) => (
