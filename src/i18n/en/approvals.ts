@@ -59,6 +59,7 @@ export const approvals = {
     changes_requested: 'Sent back by {{name}}',
     withdrawn: 'Withdrawn by {{name}}',
     message: '{{outcome}}. Nothing is left to decide.',
+    resubmitMessage: '{{outcome}}. Revise it to ask again.',
   },
   offlineReason: 'Decisions need a connection, so that two people can’t decide at once.',
   openRevision: 'Open the revised request',

@@ -16,6 +16,7 @@ export function ClosedNotice({ approval }: { approval: ApprovalDetail }): ReactE
   const { status, decidedAt, steps, stepNumber, requesterName } = approval;
   if (status === 'pending' || status === 'escalated' || !decidedAt) return null;
 
+  const canResubmit = approval.allowedActions.includes('resubmit');
   const name = status === 'withdrawn' ? requesterName : (steps[stepNumber - 1]?.approverName ?? '');
   const outcome = joinParts(
     t(`approvals.closed.${status}`, { name }),
@@ -25,7 +26,7 @@ export function ClosedNotice({ approval }: { approval: ApprovalDetail }): ReactE
     <Notice
       icon="lock-closed-outline"
       tone={STATUS_TONES[status]}
-      message={t('approvals.closed.message', { outcome })}
+      message={t(`approvals.closed.${canResubmit ? 'resubmitMessage' : 'message'}`, { outcome })}
     />
   );
 }
