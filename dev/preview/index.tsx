@@ -8,6 +8,10 @@ import { AppRoot } from '@/app-root';
 import { PhoneFrame } from './phone-frame';
 import { createPreviewServices } from './services';
 
+// A multiline input grows with its text on a phone.
+document.head.appendChild(document.createElement('style')).textContent =
+  'textarea { field-sizing: content }';
+
 const services = createPreviewServices();
 
 registerRootComponent(() => (

@@ -3,25 +3,9 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +16,7 @@ import { cornerRadius, spacing } from '@/theme/tokens';
 import { AppText } from '../app-text';
 import { Button, IconButton } from '../button';
 import { Column, Row } from '../layout';
+import { useAndroidBackButton } from '../use-android-back-button';
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION = { duration: 180 };
@@ -147,18 +132,6 @@ export function Sheet({
       </View>
     </Portal>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(() => {
-    onPress();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handlePress);
-    return () => subscription.remove();
-  }, []);
 }
 
 function DiscardPrompt({
