@@ -11,6 +11,7 @@ pub mod clock;
 pub mod command_line;
 pub mod config;
 pub mod console;
+pub mod csv_export;
 pub mod database;
 pub mod delivery;
 pub mod documents;

@@ -1,4 +1,5 @@
 use garde::Validate;
+use iso_currency::Currency;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -17,6 +18,16 @@ pub struct Money {
     pub currency: String,
 }
 
+impl Money {
+    /// Returns the amount in major units with a decimal point, such as "-12.50".
+    pub fn to_decimal(&self) -> String {
+        let digit_count =
+            Currency::from_code(&self.currency).and_then(Currency::exponent).unwrap_or(0);
+        let major_units = self.minor_units as f64 / 10_f64.powi(digit_count.into());
+        format!("{major_units:.*}", usize::from(digit_count))
+    }
+}
+
 fn validate_minor_units(minor_units: &i64, _: &()) -> garde::Result {
     if minor_units.unsigned_abs() > MAXIMUM_MINOR_UNITS {
         return Err(garde::Error::new("This amount is too large."));
@@ -25,7 +36,7 @@ fn validate_minor_units(minor_units: &i64, _: &()) -> garde::Result {
 }
 
 pub fn validate_currency(currency: &str, _: &()) -> garde::Result {
-    if currency.len() != 3 || !currency.bytes().all(|byte| byte.is_ascii_uppercase()) {
+    if Currency::from_code(currency).is_none() {
         return Err(garde::Error::new("Use a three-letter currency code, such as USD."));
     }
     Ok(())

@@ -1,6 +1,7 @@
 //! The append-only, hash-chained record of every change.
 
 pub mod chain;
+mod export;
 mod model;
 mod queries;
 mod routes;

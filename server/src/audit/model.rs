@@ -1,6 +1,7 @@
 use std::collections::BTreeMap;
 
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use serde_json::{Value, json};
 use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
@@ -60,6 +61,7 @@ impl NewAuditEntry {
 #[serde(rename_all = "camelCase")]
 pub struct AuditEntry {
     pub id: Uuid,
+    pub workspace_id: Uuid,
     pub sequence: i64,
     /// Null when the system acted.
     #[schema(required)]
@@ -72,14 +74,14 @@ pub struct AuditEntry {
     pub object_label: Option<String>,
     pub action: String,
     #[schema(value_type = BTreeMap<String, FieldChange>)]
-    pub changes: Json<BTreeMap<String, FieldChange>>,
+    pub changes: Json<Box<RawValue>>,
     pub at: Timestamp,
     pub device: Device,
     pub previous_hash: String,
     pub hash: String,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Copy, Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct AuditFilter {

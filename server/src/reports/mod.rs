@@ -1,4 +1,10 @@
-// SCAFFOLD
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    Default::default()
-}
+//! Reports, computed on request from live records.
+
+mod compute;
+mod exports;
+mod model;
+mod queries;
+mod routes;
+mod scope;
+
+pub use routes::build_router;

@@ -51,7 +51,8 @@ async fn upsert_entry(
     scope: &str,
     text: &str,
 ) -> sqlx::Result<()> {
-    let terms = split_tokens(text).join(" ");
+    let terms =
+        split_tokens(text).into_iter().map(|token| token.text).collect::<Vec<_>>().join(" ");
     sqlx::query!(
         "INSERT INTO search_entries (record_id, record_type) VALUES (?, ?) ON CONFLICT DO NOTHING",
         record.id,

@@ -1,12 +1,20 @@
+use chrono::TimeDelta;
 use countersign::database::{Origin, WriteTransaction};
+use countersign::keys::hash_sha256;
 use serde_json::json;
 
 use crate::approvals::{create_approval, decide_approval};
 use crate::authorization::Rule;
-use crate::support::{TestApp, pluck_field};
+use crate::support::{TestApp, get_id, pluck_field};
 
 pub fn list_authorization_rules() -> Vec<Rule> {
-    vec![Rule::for_list("GET /audit", [403, 403, 403, 200, 200, 200])]
+    vec![
+        Rule::for_list("GET /audit", [403, 403, 403, 200, 200, 200]),
+        Rule::for_list("GET /audit/export", [403, 403, 403, 200, 200, 200]),
+        Rule::new("GET /audit/{id}", [403, 403, 403, 200, 200, 404], async |app, caller| {
+            caller.get(&format!("/audit/{}", get_id(&app.auditor.list("/audit").await[0]))).await
+        }),
+    ]
 }
 
 #[tokio::test]
@@ -70,4 +78,47 @@ async fn audit_entries_and_decision_events_are_append_only() {
         let error = sqlx::query(statement).execute(&mut *transaction).await.unwrap_err();
         assert!(error.to_string().contains("append-only"), "{statement}: {error}");
     }
+}
+
+#[tokio::test]
+async fn time_filter_includes_its_start_and_excludes_its_end() {
+    let app = TestApp::start().await;
+    let mut times = Vec::new();
+    for _ in 0..2 {
+        app.advance_clock(TimeDelta::minutes(1)).await;
+        times.push(app.get_time());
+        create_approval(&app, json!({})).await;
+    }
+    let path = format!("/audit?startTime={}&endTime={}", times[0], times[1]);
+    assert_eq!(pluck_field(&app.auditor.list(&path).await, "at"), [json!(times[0])]);
+}
+
+#[tokio::test]
+async fn export_is_audited() {
+    let app = TestApp::start().await;
+    let last_row = app.auditor.download_csv("/audit/export").await.pop().unwrap();
+    assert_eq!([&last_row["Actor"], &last_row["Action"]], ["auditor", "exported"]);
+}
+
+#[tokio::test]
+async fn exported_row_is_enough_to_recompute_its_hash() {
+    let app = TestApp::start().await;
+    create_approval(&app, json!({})).await;
+    let row = &app.auditor.download_csv("/audit/export?objectType=approval").await[0];
+    let sequence: i64 = row["Sequence"].parse().unwrap();
+    let fields = json!([
+        row["Previous hash"],
+        row["Entry id"],
+        row["Workspace id"],
+        sequence,
+        row["Actor id"],
+        row["Object type"],
+        row["Object id"],
+        row["Object"],
+        row["Action"],
+        row["Changes"],
+        row["Time"],
+        row["Device"]
+    ]);
+    assert_eq!(hash_sha256(fields.to_string()), row["Hash"]);
 }

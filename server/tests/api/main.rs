@@ -20,6 +20,7 @@ mod reports;
 mod requests;
 mod routines;
 mod search;
+mod storage;
 mod support;
 mod tasks;
 mod write_transaction;

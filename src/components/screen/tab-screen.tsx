@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../app-text';
-import { Button } from '../button';
+import { Button, IconButton } from '../button';
 import { Column, Row } from '../layout';
 import { OfflineBanner } from './offline-banner';
 import { Screen } from './screen';
@@ -42,6 +43,11 @@ export function TabScreen({
             </AppText>
           </Column>
           {actions}
+          <IconButton
+            icon="search"
+            label={t('search.title')}
+            onPress={() => router.push('/search')}
+          />
           {onCreate && <Button isCompact icon="add" label={t('common.new')} onPress={onCreate} />}
         </Row>
         <OfflineBanner />

@@ -1,3 +1,4 @@
+use std::collections::HashMap;
 use std::net::SocketAddr;
 use std::sync::{Arc, Mutex};
 
@@ -81,6 +82,15 @@ impl TestClient {
     /// Returns the items of the first page.
     pub async fn list(&self, path: &str) -> Vec<Value> {
         self.get(path).await.expect_success()["items"].as_array().unwrap().clone()
+    }
+
+    /// Returns each row of a CSV download, by column name.
+    pub async fn download_csv(&self, path: &str) -> Vec<HashMap<String, String>> {
+        let text = self.get(path).await.expect_success();
+        csv::Reader::from_reader(text.as_str().unwrap().as_bytes())
+            .deserialize()
+            .map(Result::unwrap)
+            .collect()
     }
 
     /// Follows `nextCursor` to the end. `path` already has a query string.

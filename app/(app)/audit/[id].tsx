@@ -1,0 +1,1 @@
+export { AuditEntryScreen as default } from '@/features/audit/audit-entry-screen';

@@ -1,0 +1,1 @@
+export { SearchGroupScreen as default } from '@/features/search/search-group-screen';
