@@ -57,8 +57,8 @@ pub async fn delete_tokens(
     Ok(())
 }
 
-/// Lists the user's devices, whichever workspace each has open; none unless they are an active
-/// member of `workspace_id` and its mobile access is on.
+/// Lists the user's devices that can open `workspace_id`, whichever workspace each has open; none
+/// while its mobile access is off.
 pub async fn list_devices(
     connection: &mut SqliteConnection,
     workspace_id: Uuid,
@@ -67,11 +67,11 @@ pub async fn list_devices(
     sqlx::query_as!(
         DeviceToken,
         r#"SELECT token, platform AS "platform: _"
-        FROM memberships
-        JOIN workspaces ON workspaces.id = memberships.workspace_id
-        JOIN sessions ON sessions.user_id = memberships.user_id
+        FROM sessions
         JOIN device_tokens ON device_tokens.session_id = sessions.id
-        WHERE memberships.workspace_id = ? AND memberships.user_id = ? AND is_active AND mobile_enabled"#,
+        JOIN openable_workspaces AS openable ON openable.session_id = sessions.id
+        JOIN workspaces ON workspaces.id = openable.workspace_id
+        WHERE openable.workspace_id = ? AND sessions.user_id = ? AND mobile_enabled"#,
         workspace_id,
         user_id
     )

@@ -12,4 +12,4 @@ mod schedule;
 pub use handover::{hand_over_open_work, list_open_work_titles};
 pub use queries::list_viewer_ids;
 pub use routes::build_router;
-pub use runs::run_due_jobs;
+pub use runs::{reschedule_routines, run_due_jobs};

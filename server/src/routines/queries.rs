@@ -55,6 +55,17 @@ pub async fn list_due_routines(
         .await
 }
 
+/// Lists the routines that are neither paused nor already due.
+pub async fn list_upcoming_routines(
+    connection: &mut SqliteConnection,
+    workspace_id: Uuid,
+    now: Timestamp,
+) -> sqlx::Result<Vec<Routine>> {
+    select_routines!("WHERE workspace_id = ? AND next_run_at > ?", workspace_id, now)
+        .fetch_all(connection)
+        .await
+}
+
 /// Lists the routines that `user_id` owns or created.
 pub async fn list_routines_of_user(
     connection: &mut SqliteConnection,

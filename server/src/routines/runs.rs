@@ -48,3 +48,15 @@ async fn run_routine(transaction: &mut WriteTransaction, mut routine: Routine) -
     tasks::create_routine_task(transaction, task).await?;
     Ok(())
 }
+
+/// Moves each next run to the workspace's current time zone. Call it after changing that.
+pub async fn reschedule_routines(transaction: &mut WriteTransaction) -> ApiResult<()> {
+    let (workspace_id, now) = (transaction.origin.workspace_id, transaction.now);
+    let time_zone = queries::get_time_zone(transaction, workspace_id).await?;
+    for mut routine in queries::list_upcoming_routines(transaction, workspace_id, now).await? {
+        routine.next_run_at = Some(routine.schedule.compute_next_run(now, time_zone));
+        queries::update_run_times(transaction, &routine).await?;
+        transaction.emit_record_changed(routine.to_reference(), Vec::new());
+    }
+    Ok(())
+}

@@ -170,3 +170,8 @@ async fn empty_or_oversized_token_is_refused() {
 async fn due_deliveries_are_found_by_index() {
     assert_uses_index_without_sort(&TestApp::start().await, "next_attempt_at <= ?").await;
 }
+
+#[tokio::test]
+async fn devices_are_found_by_index() {
+    assert_uses_index_without_sort(&TestApp::start().await, "JOIN device_tokens").await;
+}

@@ -212,6 +212,19 @@ async fn successor_gets_the_runs_of_a_routine_that_was_handed_over() {
 }
 
 #[tokio::test]
+async fn new_time_zone_moves_the_next_run() {
+    let app = TestApp::start().await;
+    create_routine(&app, json!({})).await;
+    let origin = Origin::system(app.workspace_id);
+    let mut transaction = WriteTransaction::begin(app.get_state(), origin).await.unwrap();
+    let statement = sqlx::query("UPDATE workspaces SET time_zone = 'America/New_York'");
+    statement.execute(&mut *transaction).await.unwrap();
+    routines::reschedule_routines(&mut transaction).await.unwrap();
+    transaction.commit_without_audit_entry().await.unwrap();
+    assert_eq!(app.manager.list("/routines").await[0]["nextRunAt"], "2027-03-01T15:00:00.000Z");
+}
+
+#[tokio::test]
 async fn list_and_job_use_an_index() {
     let app = TestApp::start().await;
     assert_uses_index_without_sort(&app, "WHERE routine_id = routines.id").await;
