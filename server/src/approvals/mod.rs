@@ -15,6 +15,7 @@ mod trail;
 pub use commands::{delegate_open_approvals, hand_over_open_work, require_approver};
 pub use escalation_delay::set_escalation_delay_hours;
 pub use jobs::run_due_jobs;
+pub use model::ApprovalStatus;
 pub use queries::{
     get_escalation_delay_hours, list_open_work_titles, list_unactionable_titles, list_viewer_ids,
 };
