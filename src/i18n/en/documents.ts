@@ -1,2 +1,44 @@
-// SCAFFOLD
-export const documents = {} as const;
+export const documents = {
+  title: 'Documents',
+  fallbackTitle: 'Document',
+  all: 'All',
+  wholeWorkspace: 'Whole workspace',
+  upload: 'Upload a document',
+  showMore: 'Show more documents',
+  empty: {
+    title: 'No documents yet',
+    managerHint: 'Upload the plans, policies and rate sheets that people need on the floor.',
+    memberHint: 'Documents that a manager shares with you will appear here.',
+    project: 'This project has no documents yet.',
+  },
+  detail: {
+    open: 'Open',
+    cancelDownload: 'Cancel download',
+    file: 'File',
+    visibleTo: 'Visible to',
+    projectPeople: 'People in this project',
+    added: 'Added',
+    updated: 'Updated',
+    uploadedBy: 'Uploaded by',
+    project: 'Project',
+    edit: 'Edit',
+    editHint: 'Rename, move or replace the file',
+    delete: 'Delete',
+  },
+  deletion: {
+    title: 'Delete this document?',
+    message: 'It will be removed for everyone. This can’t be undone.',
+    done: 'Document deleted',
+  },
+  form: {
+    editTitle: 'Edit document',
+    file: 'File',
+    title: 'Title',
+    workspaceHint: 'Everyone in this workspace will be able to read it.',
+    projectHint:
+      'Only people who can see this project, or have a task in it, will be able to read it.',
+    submit: 'Add document',
+    created: 'Document added',
+    saved: 'Document saved',
+  },
+} as const;
