@@ -1,10 +1,10 @@
 use std::time::Duration;
 
-use axum::Json;
-use axum::extract::multipart::MultipartRejection;
-use axum::extract::{DefaultBodyLimit, Multipart, Request, State};
+use axum::extract::{DefaultBodyLimit, FromRequest, Multipart, Request, State};
 use axum::http::StatusCode;
 use axum::response::Response;
+use axum::{Json, RequestExt};
+use futures_util::StreamExt;
 use serde::Deserialize;
 use utoipa::{IntoParams, OpenApi};
 use utoipa_axum::router::OpenApiRouter;
@@ -23,6 +23,7 @@ use crate::state::AppState;
 /// Above the file limit, so that the rest of a refused body can be read and discarded.
 const MAXIMUM_BODY_BYTES: usize = 2 * MAXIMUM_FILE_BYTES;
 const UPLOAD_TIMEOUT: Duration = Duration::from_secs(30 * 60);
+const DISCARD_TIMEOUT: Duration = Duration::from_secs(60);
 
 #[derive(OpenApi)]
 #[openapi(components(schemas(FileExtension)))]
@@ -44,9 +45,17 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 )]
 async fn upload_attachment(
     State(state): State<AppState>,
-    actor: Actor,
-    body: Result<Multipart, MultipartRejection>,
+    actor: ApiResult<Actor>,
+    request: Request,
 ) -> ApiResult<(StatusCode, Json<Attachment>)> {
+    let actor = match actor {
+        Ok(actor) => actor,
+        Err(error) => {
+            discard_body(request).await;
+            return Err(error);
+        }
+    };
+    let body = Multipart::from_request(request, &state).await;
     let mut body = body.map_err(|rejection| build_unreadable_body_error(rejection.body_text()))?;
     let receive_body = async {
         let input = multipart::receive_upload(&state.settings.data_directory, &mut body).await;
@@ -60,6 +69,13 @@ async fn upload_attachment(
     // In its own task: a disconnect during the commit must not remove the file of a stored row.
     let creation = tokio::spawn(upload::create_attachment(state, actor, input));
     Ok((StatusCode::CREATED, Json(creation.await.map_err(ApiError::internal)??)))
+}
+
+/// Lets a client whose token has expired finish sending, so that it reads the 401 and refreshes.
+async fn discard_body(request: Request) {
+    let mut chunks = request.into_limited_body().into_data_stream();
+    let read_to_end = async { while let Some(Ok(_)) = chunks.next().await {} };
+    tokio::time::timeout(DISCARD_TIMEOUT, read_to_end).await.unwrap_or_default();
 }
 
 /// Returns a link that lasts five minutes, to someone who may read a record that holds the file.

@@ -1,5 +1,6 @@
 use std::time::Duration;
 
+use chrono::TimeDelta;
 use countersign::keys::hash_sha256;
 use reqwest::multipart::Form;
 use serde_json::json;
@@ -81,6 +82,15 @@ async fn file_over_25_mb_gets_413_and_leaves_no_file() {
         response.assert_error(413, "payload_too_large");
     }
     assert!(list_files(&app).is_empty());
+}
+
+#[tokio::test]
+async fn large_upload_with_an_expired_token_gets_401_and_not_a_connection_reset() {
+    let app = TestApp::start().await;
+    app.advance_clock(TimeDelta::days(30)).await;
+    let response =
+        upload_file(&app.member, "file", "a.pdf", &build_padded_pdf(MAXIMUM_FILE_BYTES)).await;
+    response.assert_error(401, "unauthorized");
 }
 
 #[tokio::test]
