@@ -22,7 +22,7 @@ impl Money {
     /// Returns the amount in major units with a decimal point, such as "-12.50".
     pub fn to_decimal(&self) -> String {
         let digit_count =
-            Currency::from_code(&self.currency).and_then(Currency::exponent).unwrap_or(0);
+            Currency::from_code(&self.currency).and_then(Currency::exponent).unwrap_or(2);
         let major_units = self.minor_units as f64 / 10_f64.powi(digit_count.into());
         format!("{major_units:.*}", usize::from(digit_count))
     }

@@ -5,6 +5,7 @@ test.each([
   ['-0.5', 'USD', -50],
   ['1500', 'JPY', 1500],
   ['1.25', 'KWD', 1250],
+  ['1500', 'IQD', 1_500_000],
 ])('%s %s is %d minor units', (text, currency, minorUnits) => {
   expect(parseMoney(text, currency)).toEqual({ minorUnits, currency });
 });

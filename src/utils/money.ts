@@ -3,20 +3,26 @@ import type { Money } from '@/api/schema';
 import { parseDecimal } from './decimal';
 import { decimalSeparator, languageTag } from './locale';
 
+// ISO 4217 exponents other than 2. `Intl` has its own, which differ between phones.
+const CURRENCIES_BY_DIGIT_COUNT = {
+  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF',
+  3: 'BHD IQD JOD KWD LYD OMR TND',
+  4: 'CLF UYW',
+};
+
 // Constructing a format is slow on Hermes.
 const formatCache = new Map<string, Intl.NumberFormat>();
 
-function getCurrencyFormat(currency: string, minimumFractionDigits?: number): Intl.NumberFormat {
-  const key = `${currency}:${minimumFractionDigits}`;
-  const format =
-    formatCache.get(key) ??
-    new Intl.NumberFormat(languageTag, { style: 'currency', currency, minimumFractionDigits });
-  formatCache.set(key, format);
-  return format;
+function getFractionDigitCount(currency: string): number {
+  return ([0, 3, 4] as const).find((count) => CURRENCIES_BY_DIGIT_COUNT[count].includes(currency)) ?? 2;
 }
 
-function getFractionDigitCount(currency: string): number {
-  return getCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2;
+function getCurrencyFormat(currency: string, digitCount = getFractionDigitCount(currency)): Intl.NumberFormat {
+  const key = `${currency}:${digitCount}`;
+  const options = { currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+  const format = formatCache.get(key) ?? new Intl.NumberFormat(languageTag, { style: 'currency', ...options });
+  formatCache.set(key, format);
+  return format;
 }
 
 function convertToMajorUnits({ minorUnits, currency }: Money): number {

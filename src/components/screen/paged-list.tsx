@@ -86,7 +86,7 @@ function NextPageFooter({
   const { t } = useTranslation();
   if (query.isFetchNextPageError)
     return <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />;
-  return query.hasNextPage && !query.isPaused ? <Skeleton rowCount={1} /> : null;
+  return query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null;
 }
 
 const styles = StyleSheet.create({
