@@ -31,6 +31,7 @@ async fn has_due_alerts(state: &AppState) -> ApiResult<bool> {
     Ok(!queries::list_due_for_alert(&mut reader, state.clock.now(), 1).await?.is_empty())
 }
 
+/// Emits no `record:changed`: clients derive the stage from the SLA times, which do not change.
 async fn alert_next_stage(
     transaction: &mut WriteTransaction,
     mut request: ServiceRequest,
@@ -42,7 +43,6 @@ async fn alert_next_stage(
     let recipient_ids = notifications::list_sla_recipient_ids(transaction, &request).await?;
     let cause = stage.to_inbox_reason().into();
     notifications::notify_users(transaction, &request, &recipient_ids, cause).await?;
-    transaction.emit_record_changed(request.to_reference(), Vec::new());
 
     let audit_entry = request.build_audit_entry(stage.to_audit_action());
     audit::append_entry(transaction, audit_entry).await?;

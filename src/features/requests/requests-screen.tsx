@@ -38,7 +38,7 @@ export function RequestsScreen(): ReactElement {
   const [scope, setScope] = useState<RequestScope>('mine');
   const query = useRequests(scope);
   const entries = useMemo(() => query.data && buildEntries(query.data), [query.data]);
-  const { openCount, toHandleCount = 0, isHandler } = useRequestCounts() ?? {};
+  const { openCount = 0, toHandleCount = 0, isHandler } = useRequestCounts() ?? {};
   const hasScopes = isHandler || toHandleCount > 0 || scope === 'to_handle';
   const options = [
     { value: 'mine', label: t('requests.scopes.mine'), count: openCount },
@@ -49,7 +49,7 @@ export function RequestsScreen(): ReactElement {
     <StackScreen
       title={t('requests.title')}
       subtitle={joinParts(
-        openCount !== undefined && t('requests.openCount', { count: openCount }),
+        openCount > 0 && t('requests.openCount', { count: openCount }),
         toHandleCount > 0 && t('requests.toHandleCount', { count: toHandleCount }),
       )}
       actions={

@@ -71,7 +71,8 @@ pub async fn list_team_or_admin_ids(
         return Ok(member_ids);
     }
     sqlx::query_scalar!(
-        r#"SELECT user_id AS "user_id: Uuid" FROM memberships WHERE workspace_id = ? AND role = 'admin' AND is_active"#,
+        r#"SELECT user_id AS "user_id: Uuid" FROM memberships INDEXED BY active_admins
+        WHERE workspace_id = ? AND role = 'admin' AND is_active"#,
         request.workspace_id
     )
     .fetch_all(connection)

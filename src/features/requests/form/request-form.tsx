@@ -59,7 +59,12 @@ export function RequestForm({
     }
   }
 
-  const submitForm = form.handleSubmit(({ title, answers, attachments }) => {
+  // Only a text box can take the focus, so another invalid field may be out of view.
+  function reportInvalidForm(): void {
+    showToast({ message: t('requests.form.incomplete'), icon: 'alert', tone: 'error' });
+  }
+
+  function submitRequest({ title, answers, attachments }: RequestFormValues): void {
     const fieldEntries = fieldSchema.map((field) => [
       field.key,
       parseAnswer(field, answers[getAnswerKey(requestType, field)] ?? ''),
@@ -74,7 +79,7 @@ export function RequestForm({
       },
       { onSuccess: openCreatedRequest, onError: showFieldErrors },
     );
-  });
+  }
 
   return (
     <FormContent
@@ -82,7 +87,7 @@ export function RequestForm({
       isDirty={formState.isDirty}
       isSubmitting={mutation.isPending || mutation.isSuccess}
       error={mutation.error}
-      onSubmit={submitForm}
+      onSubmit={form.handleSubmit(submitRequest, reportInvalidForm)}
     >
       {sourceMessageId ? <SourceMessageLink messageId={sourceMessageId} /> : null}
       <FormSection number={1} title={t('requests.form.chooseType')}>
