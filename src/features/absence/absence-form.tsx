@@ -75,7 +75,7 @@ export function AbsenceForm({ absence }: { absence?: Absence }): ReactElement {
         <Notice icon="airplane-outline" tone="warning" message={describeAbsence(absence, now)} />
       )}
       <FormSection number={1} title={t('absence.whenSection')}>
-        <Row wrap gap="lg" style={styles.days}>
+        <Row wrap style={styles.days}>
           <DayField control={control} name="firstDay" />
           <DayField control={control} name="lastDay" />
         </Row>

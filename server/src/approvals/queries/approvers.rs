@@ -3,6 +3,9 @@
 use sqlx::SqliteConnection;
 use uuid::Uuid;
 
+/// Bounds the walk up the reporting line, which runs while other writes wait.
+const MAXIMUM_MANAGER_DISTANCE: i64 = 100;
+
 /// An undecided step, now or later in its approval.
 pub struct OpenStep {
     pub approval_id: Uuid,
@@ -36,12 +39,14 @@ pub async fn list_superior_ids(
             UNION ALL
             SELECT manager_id, distance + 1 FROM chain
             JOIN memberships ON workspace_id = ?1 AND memberships.user_id = chain.user_id
+            WHERE distance < ?3
         )
         SELECT memberships.user_id AS "user_id!: Uuid" FROM chain
         CROSS JOIN memberships ON workspace_id = ?1 AND memberships.user_id = chain.user_id
         WHERE is_active AND can_decide_approvals ORDER BY distance"#,
         workspace_id,
-        user_id
+        user_id,
+        MAXIMUM_MANAGER_DISTANCE
     )
     .fetch_all(&mut *connection)
     .await?;
