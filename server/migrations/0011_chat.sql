@@ -34,7 +34,7 @@ CREATE TABLE messages (
     sequence INTEGER NOT NULL,
     author_id BLOB NOT NULL REFERENCES users (id),
     client_id TEXT NOT NULL,
-    attachment_id BLOB,
+    attachment_id BLOB REFERENCES attachments (id),
     created_at INTEGER NOT NULL,
     -- JSON: [{ userId, name }]
     mentions TEXT NOT NULL,

@@ -1,11 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 
-import type { InboxItem, RecordReference } from '@/api/schema';
+import type { InboxItem, Message, PresenceChange, ReadMarker, RecordReference } from '@/api/schema';
 import type { Session } from '@/auth/session';
 
 export type ServerEvents = {
   'inbox:new': (item: InboxItem) => void;
+  'message:new': (message: Message) => void;
+  'message:read': (marker: ReadMarker) => void;
+  presence: (change: PresenceChange) => void;
   'record:changed': (record: RecordReference) => void;
 };
 

@@ -3,8 +3,10 @@
 use sqlx::SqliteConnection;
 use uuid::Uuid;
 
+use super::linked_records::list_linked_records;
 use super::model::{Conversation, ConversationDetail, Message, MessageContent};
 use super::queries;
+use crate::attachments;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::records::{self, RecordType};
@@ -67,9 +69,17 @@ pub async fn load_visible_message(
 
 /// Adds to each message its attachment, and its linked records that the actor may read.
 pub async fn complete_messages(
-    _connection: &mut SqliteConnection,
-    _actor: &Actor,
+    connection: &mut SqliteConnection,
+    actor: &Actor,
     contents: Vec<MessageContent>,
 ) -> sqlx::Result<Vec<Message>> {
-    Ok(contents.into_iter().map(|content| Message { content }).collect())
+    let ids: Vec<Uuid> = contents.iter().map(|content| content.id).collect();
+    let mut attachments = attachments::list_for_records(connection, &ids).await?;
+    let mut linked_records = list_linked_records(connection, actor, &ids).await?;
+    let complete_message = |content: MessageContent| Message {
+        attachment: attachments.remove(&content.id).and_then(|mut files| files.pop()),
+        linked_records: linked_records.remove(&content.id).unwrap_or_default(),
+        content,
+    };
+    Ok(contents.into_iter().map(complete_message).collect())
 }

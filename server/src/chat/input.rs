@@ -54,7 +54,7 @@ pub struct NewMessage {
     /// Required without `attachmentId`. `@` followed by a member's full name mentions them.
     #[garde(dive, custom(validate_body(self.attachment_id)))]
     pub body: Option<LongText>,
-    /// An upload of the caller's that is attached to nothing yet.
+    /// One of the caller's own uploads.
     #[garde(skip)]
     pub attachment_id: Option<Uuid>,
 }

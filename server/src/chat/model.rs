@@ -3,6 +3,8 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::linked_records::LinkedRecord;
+use crate::attachments::{Attachment, AttachmentKind};
 use crate::timestamp::Timestamp;
 
 #[derive(Clone, Copy, PartialEq, Eq, Deserialize, Serialize, sqlx::Type, ToSchema)]
@@ -41,6 +43,8 @@ pub struct MessagePreview {
     /// The first 200 characters.
     #[schema(required)]
     pub body: Option<String>,
+    #[schema(required)]
+    pub attachment_kind: Option<AttachmentKind>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -77,6 +81,10 @@ pub struct ConversationCounts {
 pub struct Message {
     #[serde(flatten)]
     pub content: MessageContent,
+    #[schema(required)]
+    pub attachment: Option<Attachment>,
+    /// The records created from this message that the caller may read, as they are now.
+    pub linked_records: Vec<LinkedRecord>,
 }
 
 /// The part of a message that its row holds.

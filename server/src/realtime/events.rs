@@ -4,7 +4,8 @@ use serde_json::value::RawValue;
 use uuid::Uuid;
 
 use super::{Room, disconnect_sockets};
-use crate::records::{self, RecordReference};
+use crate::chat;
+use crate::records::{self, RecordReference, RecordType};
 use crate::state::AppState;
 
 pub enum RealtimeEvent {
@@ -49,11 +50,18 @@ async fn emit_record_changed(
     if state.realtime.list_sockets(Room::Workspace(workspace_id)).is_empty() {
         return Ok(());
     }
-    user_ids.extend(
-        records::list_viewer_ids(&mut *state.database.acquire_reader().await?, record).await?,
-    );
+    let mut reader = state.database.acquire_reader().await?;
+    user_ids.extend(records::list_viewer_ids(&mut reader, record).await?);
     user_ids.sort();
     user_ids.dedup();
     state.realtime.emit_event_to_users(workspace_id, &user_ids, "record:changed", &record);
+
+    // A message shows the status of the records created from it, to those who may read both.
+    if let Some(message_id) = chat::find_source_message_id(&mut reader, record).await? {
+        let mut member_ids = chat::list_message_viewer_ids(&mut reader, message_id).await?;
+        member_ids.retain(|member_id| user_ids.binary_search(member_id).is_ok());
+        let message = RecordType::Message.with_id(message_id);
+        state.realtime.emit_event_to_users(workspace_id, &member_ids, "record:changed", &message);
+    }
     Ok(())
 }

@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { ConversationDetail } from '@/api/schema';
+import type { ConversationDetail, ReadMarker } from '@/api/schema';
 import { useClientId } from '@/api/use-client-id';
 import { useSession } from '@/auth/session-context';
 import { showErrorToast } from '@/components/toast';
 import { openRecord } from '@/features/navigation/open-record';
 
+import { cacheReadMarker } from './message-cache';
 import { chatKeys } from './queries';
 
 type ConversationMutation<Input> = UseMutationResult<ConversationDetail, Error, Input>;
@@ -57,13 +58,28 @@ export function useAddMembers(id: string): ConversationMutation<string[]> {
   );
 }
 
-export function useLeaveChannel(id: string): UseMutationResult<void, Error, void> {
+/** `onLeft` runs even if losing access has already unmounted the caller. */
+export function useLeaveChannel(
+  id: string,
+  onLeft: () => void,
+): UseMutationResult<void, Error, void> {
   const { api, queryClient } = useSession();
   return useMutation({
     mutationFn: () => api.delete('/conversations/{id}/membership', { path: { id } }),
     onSuccess: () => {
+      onLeft();
       queryClient.removeQueries({ queryKey: chatKeys.pages(id) });
       void queryClient.invalidateQueries({ queryKey: chatKeys.conversations });
     },
+  });
+}
+
+/** Takes the `sequence` of the newest message that the user has seen. */
+export function useMarkRead(id: string): UseMutationResult<ReadMarker, Error, number> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (sequence) =>
+      session.api.put('/conversations/{id}/read-marker', { path: { id }, body: { sequence } }),
+    onSuccess: (marker) => cacheReadMarker(session, marker),
   });
 }

@@ -1,4 +1,9 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/api-client';
 import { type PagedQuery, usePagedQuery } from '@/api/pagination';
@@ -6,13 +11,15 @@ import type { Conversation, ConversationCounts, ConversationDetail, Message } fr
 import { useSession } from '@/auth/session-context';
 
 export const MESSAGES_PER_PAGE = 50;
+/** How many messages a conversation opens with on each side of a message: more than a screenful. */
+export const CONTEXT_MESSAGE_COUNT = 25;
 
 export const chatKeys = {
   conversations: ['conversation'],
-  list: ['conversation', 'list'],
-  counts: ['conversation', 'counts'],
+  overview: ['conversation', 'overview'],
+  list: ['conversation', 'overview', 'list'],
+  counts: ['conversation', 'overview', 'counts'],
   detail: (id: string) => ['conversation', 'detail', id],
-  messages: ['message'],
   message: (id: string) => ['message', 'detail', id],
   pages: (conversationId: string) => ['message', 'page', conversationId],
   page: (conversationId: string, pageIndex: number) => [
@@ -41,10 +48,7 @@ export function useUnreadMessageCount(): number | undefined {
   return useConversationCounts()?.unreadMessageCount;
 }
 
-export function defineConversationQuery(
-  api: ApiClient,
-  id: string,
-): UseQueryOptions<ConversationDetail> {
+function defineConversationQuery(api: ApiClient, id: string): UseQueryOptions<ConversationDetail> {
   return {
     queryKey: chatKeys.detail(id),
     queryFn: () => api.get('/conversations/{id}', { path: { id } }),
@@ -79,4 +83,18 @@ export function defineMessagePageQuery(
     queryFn: async () =>
       (await api.get('/conversations/{id}/messages', { path: { id }, query })).items,
   };
+}
+
+/** Loads a conversation and its newest messages unless they are current, for offline reading. */
+export function prefetchConversation(
+  queryClient: QueryClient,
+  api: ApiClient,
+  { id, lastSequence }: Conversation,
+): void {
+  void queryClient.prefetchQuery({ ...defineConversationQuery(api, id), staleTime: Infinity });
+  const firstPageIndex = getPageIndex(lastSequence - CONTEXT_MESSAGE_COUNT);
+  for (let index = firstPageIndex; index <= getPageIndex(lastSequence); index++) {
+    const query = defineMessagePageQuery(api, id, index);
+    void queryClient.prefetchQuery({ ...query, staleTime: Infinity });
+  }
 }

@@ -10,6 +10,7 @@ import { Column } from '@/components/layout';
 import { openRecord } from '@/features/navigation/open-record';
 import { spacing } from '@/theme/tokens';
 
+import { summarizeMessage } from './presentation';
 import { useMessage } from './queries';
 
 /** Links a record to the message that it came from. Shows nothing outside the conversation. */
@@ -27,7 +28,9 @@ export function SourceMessageLink({ messageId }: { messageId: string }): ReactEl
         <AppText variant="caption" tone="neutral" numberOfLines={1}>
           {t('chat.sourceMessage', { name: message.authorName })}
         </AppText>
-        <AppText numberOfLines={2}>{message.body}</AppText>
+        <AppText numberOfLines={2}>
+          {summarizeMessage(message.body, message.attachment?.kind)}
+        </AppText>
       </Column>
       <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
     </TouchableCard>

@@ -8,10 +8,11 @@ export const chat = {
   onlineCount: '{{count}} online',
   online: 'Online',
   sourceMessage: 'From a message by {{name}}',
+  queuedMessage: 'Message to {{name}}',
   attachmentKinds: { file: 'File', image: 'Photo', voice: 'Voice note' },
   list: {
     preview: '{{name}}: {{text}}',
-    draft: 'Draft: ',
+    draft: 'Draft',
     noMessages: 'No messages yet',
     emptyTitle: 'No conversations yet',
     emptyHint: 'Message a colleague, or start a channel for your team or shift.',
@@ -30,7 +31,7 @@ export const chat = {
     submit: 'Create channel',
   },
   history: {
-    label: 'Messages',
+    loadingMore: 'Loading more messages',
     emptyTitle: 'No messages yet',
     emptyHint: 'Say hello. Hold any message to turn it into a task, a request or an approval.',
     unreadMarker: 'New messages',
@@ -62,11 +63,9 @@ export const chat = {
     askForApproval: 'Ask for approval',
     copy: 'Copy',
     copied: 'Copied',
-    discard: 'Delete',
   },
   linkedRecord: { due: 'due {{time}}' },
   members: {
-    open: 'Conversation details',
     title: 'Members',
     add: 'Add people',
     addHint: 'They’ll be able to read earlier messages.',

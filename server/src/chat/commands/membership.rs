@@ -41,7 +41,7 @@ pub async fn leave_channel(state: &AppState, actor: &Actor, id: Uuid) -> ApiResu
     require_channel_member(&mut transaction, actor, id).await?;
     queries::delete_member(&mut transaction, id, actor.user_id).await?;
     for message_id in
-        queries::list_mentioning_message_ids(&mut transaction, actor, id, i64::MAX).await?
+        queries::list_mentioning_message_ids(&mut transaction, actor, id, 1..=i64::MAX).await?
     {
         inbox::resolve_causes(&mut transaction, message_id, |user_id, _| user_id == actor.user_id)
             .await?;

@@ -12,8 +12,8 @@ use crate::database::{IdempotentWrite, StoredResponse, WriteTransaction};
 use crate::error::ApiResult;
 use crate::inbox::{self, InboxReason, InboxTarget};
 use crate::records::RecordType;
-use crate::search;
 use crate::state::AppState;
+use crate::{attachments, search};
 
 pub async fn send_message(
     state: &AppState,
@@ -34,6 +34,16 @@ pub async fn send_message(
 
     let record = RecordType::Message.with_id(Uuid::now_v7());
     let body = input.body.as_deref().unwrap_or_default();
+    let attachment_ids = input.attachment_id.as_slice();
+    let attachment = attachments::attach_to_record(
+        &mut transaction,
+        actor,
+        record,
+        attachment_ids,
+        "attachmentId",
+    )
+    .await?
+    .pop();
     let next = queries::allocate_sequence(&mut transaction, conversation_id).await?;
     let content = MessageContent {
         id: record.id,
@@ -49,10 +59,12 @@ pub async fn send_message(
     };
     queries::insert_message(&mut transaction, actor.workspace_id, &content).await?;
     queries::record_activity(&mut transaction, &content).await?;
-    search::index_message(&mut transaction, record.id, conversation_id, body).await?;
+    let file_name = attachment.as_ref().map_or("", |attachment| &attachment.file_name);
+    let text = format!("{body} {file_name}");
+    search::index_message(&mut transaction, record.id, conversation_id, &text).await?;
     notify_mentioned_members(&mut transaction, &content, next.channel_name).await?;
 
-    let message = Message { content };
+    let message = Message { content, attachment, linked_records: Vec::new() };
     let member_ids = members.iter().map(|member| member.id).collect();
     transaction.emit_event(member_ids, "message:new", &message);
     let audit_entry = NewAuditEntry::new(record, "created")

@@ -15,7 +15,8 @@ macro_rules! select_conversations {
                 last_sequence, last_read_sequence, unread_count, last_activity_at AS "last_activity_at: _",
                 (
                     SELECT json_object(
-                        'authorId', hex(author_id), 'authorName', author.name, 'body', substr(body, 1, 200)
+                        'authorId', hex(author_id), 'authorName', author.name, 'body', substr(body, 1, 200),
+                        'attachmentKind', (SELECT kind FROM attachments WHERE attachments.id = attachment_id)
                     )
                     FROM messages JOIN users AS author ON author.id = author_id
                     WHERE messages.conversation_id = conversations.id AND sequence = last_sequence

@@ -1,3 +1,5 @@
+use std::ops::RangeInclusive;
+
 use sqlx::SqliteConnection;
 use uuid::Uuid;
 
@@ -87,21 +89,23 @@ pub async fn list_message_viewer_ids(
     .await
 }
 
-/// Lists the messages up to `last_sequence` for which the actor has an open inbox item.
+/// Lists the messages within `sequences` for which the actor has an open inbox item.
 pub async fn list_mentioning_message_ids(
     connection: &mut SqliteConnection,
     actor: &Actor,
     conversation_id: Uuid,
-    last_sequence: i64,
+    sequences: RangeInclusive<i64>,
 ) -> sqlx::Result<Vec<Uuid>> {
+    let (first_sequence, last_sequence) = sequences.into_inner();
     // CROSS JOIN makes SQLite start from the actor's inbox, whose size is independent of the history.
     sqlx::query_scalar!(
         r#"SELECT messages.id AS "id: Uuid" FROM inbox_items AS item CROSS JOIN messages ON messages.id = target_id
         WHERE item.workspace_id = ? AND user_id = ? AND resolved_at IS NULL AND reason = 'mention'
-            AND conversation_id = ? AND sequence <= ?"#,
+            AND conversation_id = ? AND sequence BETWEEN ? AND ?"#,
         actor.workspace_id,
         actor.user_id,
         conversation_id,
+        first_sequence,
         last_sequence
     )
     .fetch_all(connection)

@@ -1,5 +1,7 @@
+mod attachments;
 mod authorization;
 mod conversations;
+mod linked_records;
 mod messages;
 mod paging;
 mod privacy;

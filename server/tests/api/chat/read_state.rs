@@ -66,3 +66,11 @@ async fn author_receives_message_read() {
 async fn unread_count_query_uses_an_index_without_a_sort() {
     assert_uses_index_without_sort(&TestApp::start().await, "sum(unread_count)").await;
 }
+
+#[tokio::test]
+async fn reading_a_mention_marks_its_inbox_item_read() {
+    let (app, channel) = start_with_unread_messages().await;
+    send_message(&app.requester, &channel, "@member, look").await;
+    mark_read(&app.member, &channel, 4).await.expect_success();
+    assert_eq!(app.member.list("/inbox").await[0]["read"], true);
+}

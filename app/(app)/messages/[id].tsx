@@ -1,0 +1,1 @@
+export { LinkedMessageScreen as default } from '@/features/chat/conversation/conversation-screens';
