@@ -54,8 +54,8 @@ fn build_page_router() -> Router<AppState> {
 }
 
 pub fn build_router(state: &AppState) -> Router {
-    Router::from(build_api_router())
-        .merge(build_page_router())
+    let router = Router::from(build_api_router()).merge(build_page_router());
+    console::limit_sign_ins_by_address(router, state)
         .fallback(reject_unknown_path)
         .method_not_allowed_fallback(reject_unknown_method)
         .layer(DefaultBodyLimit::max(MAXIMUM_JSON_BYTES))

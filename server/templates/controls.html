@@ -31,3 +31,32 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-description"
   {% call field_description(name, errors, hint) %}{% endcall %}
 </div>
 {% endmacro %}
+
+{# `choices` have a `value`, a `label`, a `hint` and `is_selected`. #}
+{% macro options(choices) %}
+{% for choice in choices %}<option value="{{ choice.value }}"{% if choice.is_selected %} selected{% endif %}>{{ choice.label }}</option>{% endfor %}
+{% endmacro %}
+
+{% macro select(name, label, choices, errors, hint = "") %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  <select {% call field_state(name, errors) %}{% endcall %}>{% call options(choices) %}{% endcall %}</select>
+  {% call field_description(name, errors, hint) %}{% endcall %}
+</div>
+{% endmacro %}
+
+{# `kind` is "radio" or "checkbox". #}
+{% macro choice_group(name, label, kind, choices, errors, hint = "") %}
+<fieldset aria-describedby="{{ name }}-description">
+  <legend>{{ label }}</legend>
+  {% call field_description(name, errors, hint) %}{% endcall %}
+  <div class="choices choices-{{ name }}">
+    {% for choice in choices %}
+    <label class="choice">
+      <input type="{{ kind }}" name="{{ name }}" value="{{ choice.value }}"{% if choice.is_selected %} checked{% endif %}>
+      <span>{{ choice.label }}{% if !choice.hint.is_empty() %} <span class="hint">{{ choice.hint }}</span>{% endif %}</span>
+    </label>
+    {% endfor %}
+  </div>
+</fieldset>
+{% endmacro %}

@@ -18,6 +18,7 @@ macro_rules! embed_asset {
 
 const ASSETS: &[(&str, &str, &[u8])] = &[
     embed_asset!("base.css", "text/css"),
+    embed_asset!("console.css", "text/css"),
     embed_asset!("icons.svg", "image/svg+xml"),
     embed_asset!("inter-400.woff2", "font/woff2"),
     embed_asset!("inter-600.woff2", "font/woff2"),

@@ -1,12 +1,15 @@
 use askama::Template;
-use axum::extract::{FromRequest, Request};
+use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
+use axum::http::request::Parts;
 use axum::response::IntoResponse;
 use axum_extra::extract::Form;
 use serde::de::DeserializeOwned;
+use uuid::Uuid;
 
 use super::{PageError, PageResult, render_page};
 use crate::error::{ApiError, ErrorCode};
+use crate::extract::PathParameters;
 
 /// A URL-encoded form. Repeated names fill a `Vec`, and an empty value is `None`.
 pub struct PageForm<T>(pub T);
@@ -23,6 +26,17 @@ impl<S: Send + Sync, T: DeserializeOwned> FromRequest<S> for PageForm<T> {
             }
         })?;
         Ok(Self(value))
+    }
+}
+
+/// The path parameter `{id}`.
+pub struct PageId(pub Uuid);
+
+impl<S: Send + Sync> FromRequestParts<S> for PageId {
+    type Rejection = PageError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &S) -> Result<Self, PageError> {
+        Ok(Self(PathParameters::from_request_parts(parts, state).await?.0))
     }
 }
 

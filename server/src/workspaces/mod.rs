@@ -5,4 +5,4 @@ mod model;
 mod queries;
 
 pub use model::Workspace;
-pub use queries::{get_workspace, get_workspace_by_domain};
+pub use queries::{get_workspace, get_workspace_by_domain, list_workspaces};

@@ -72,3 +72,23 @@ pub async fn update_mobile_enabled(
         .await?;
     Ok(())
 }
+
+pub async fn update_details(
+    connection: &mut SqliteConnection,
+    workspace: &Workspace,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE workspaces SET name = ?, time_zone = ?, currency = ? WHERE id = ?",
+        workspace.name,
+        workspace.time_zone,
+        workspace.currency,
+        workspace.id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn list_workspaces(connection: &mut SqliteConnection) -> sqlx::Result<Vec<Workspace>> {
+    select_workspaces!("ORDER BY domain",).fetch_all(connection).await
+}
