@@ -2,7 +2,6 @@ export const routines = {
   title: 'Routine',
   owner: 'Assigned to',
   dueAfter: 'Due after',
-  priority: 'Priority',
   nextRun: 'Next: {{time}}',
   paused: 'Paused',
   edit: 'Edit',

@@ -1,0 +1,1 @@
+export { RoutineDetailScreen as default } from '@/features/routines/routine-detail-screen';
