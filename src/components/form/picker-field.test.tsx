@@ -1,0 +1,27 @@
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { AppProviders } from '@/app-providers';
+
+import { createTestServices } from '../../../test-support/services';
+import { PickerField } from './picker-field';
+
+const OPTIONS = [
+  { value: 'low', label: 'Low' },
+  { value: 'high', label: 'High' },
+];
+
+test('the platform’s picker reports the chosen value', async () => {
+  const onChange = jest.fn();
+  render(
+    <AppProviders services={createTestServices()}>
+      <PickerField label="Priority" options={OPTIONS} value="low" onChange={onChange} />
+    </AppProviders>,
+  );
+  await screen.findByText('Priority');
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Priority: Low' }));
+  await screen.findAllByLabelText('Priority');
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'high', 1);
+  expect(onChange).toHaveBeenCalledWith('high');
+});
