@@ -93,7 +93,10 @@ test('a task that was never opened can be read offline', async ({ page, workspac
   await expect(findText(page, 'Start with aisle 4.')).toBeVisible();
 });
 
-test('an edit whose response was lost does not conflict with itself', async ({ page, workspace }) => {
+test('an edit whose response was lost does not conflict with itself', async ({
+  page,
+  workspace,
+}) => {
   const { member, auditor } = workspace.people;
   const task = await createTask(member);
   await openTasks(page, member);

@@ -15,7 +15,10 @@ import {
   TITLE,
 } from './support/tasks';
 
-test('check 4: a task due yesterday is overdue until it is marked done', async ({ page, workspace }) => {
+test('check 4: a task due yesterday is overdue until it is marked done', async ({
+  page,
+  workspace,
+}) => {
   await openTasks(page, workspace.people.member);
   await submitNewTask(page, TITLE, getTimeInHours(-24).slice(0, 10));
   await expectSections(page, ['Overdue']);
@@ -138,14 +141,20 @@ test('a blocked task reaches the manager, who comments, reassigns and deletes it
   await expect(findText(page, 'We couldn’t find that')).toBeVisible();
 });
 
-test('2,000 open tasks have true counts and only a screenful of rows', async ({ page, workspace }) => {
+test('2,000 open tasks have true counts and only a screenful of rows', async ({
+  page,
+  workspace,
+}) => {
   test.slow();
   const { member } = workspace.people;
   await createTask(member, { dueAt: getTimeInHours(-72) });
   for (let firstIndex = 1; firstIndex < 2_000; firstIndex += 100) {
     const indexes = Array.from({ length: 100 }, (_, offset) => firstIndex + offset);
     const createOther = (index: number) =>
-      createTask(member, { title: `Other ${index}`, dueAt: index < 250 ? getTimeInHours(-48) : null });
+      createTask(member, {
+        title: `Other ${index}`,
+        dueAt: index < 250 ? getTimeInHours(-48) : null,
+      });
     await Promise.all(indexes.filter((index) => index < 2_000).map(createOther));
   }
   await openTasks(page, member);

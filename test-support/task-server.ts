@@ -10,7 +10,12 @@ export function createTaskServer(taskIds: string[]) {
   /** Every title and comment that was stored, in order. */
   const writes: { taskId: string; text: string | null | undefined }[] = [];
 
-  function storeOnce(clientId: string, taskId: string, text: TaskPatch['title'], response: unknown) {
+  function storeOnce(
+    clientId: string,
+    taskId: string,
+    text: TaskPatch['title'],
+    response: unknown,
+  ) {
     writes.push({ taskId, text });
     responsesByClientId.set(clientId, response);
     return response;
@@ -48,7 +53,10 @@ export function createTaskServer(taskIds: string[]) {
       ['POST /tasks', buildRoute(createTask)],
       ...taskIds.flatMap((id) => [
         [`PATCH /tasks/${id}`, buildRoute((body: TaskPatch) => updateTask(id, body))],
-        [`POST /tasks/${id}/comments`, buildRoute((body: TaskCommentInput) => addComment(id, body))],
+        [
+          `POST /tasks/${id}/comments`,
+          buildRoute((body: TaskCommentInput) => addComment(id, body)),
+        ],
       ]),
     ]);
   }

@@ -7,7 +7,9 @@ import type { Task, TaskPatch, TaskPriority } from '@/api/schema';
 import type { Person } from '../development-api';
 import type { SeedContext, SeedEvent } from './history';
 
-type Step = { hoursAgo: number; by: Person } & ({ edits: Partial<TaskPatch> } | { comment: string });
+type Step = { hoursAgo: number; by: Person } & (
+  { edits: Partial<TaskPatch> } | { comment: string }
+);
 
 type Story = {
   title: string;
@@ -80,8 +82,16 @@ function listOpenStories(people: SeedContext['people']): Story[] {
       dueAt: getEndOfDay(-2),
       steps: [
         { hoursAgo: 96, by: maya, edits: start },
-        { hoursAgo: 5, by: maya, edits: { status: 'blocked', blockedReason: 'Inspector cancelled' } },
-        { hoursAgo: 3, by: tomas, comment: 'Liftcheck can send someone on Thursday. Shall I book it?' },
+        {
+          hoursAgo: 5,
+          by: maya,
+          edits: { status: 'blocked', blockedReason: 'Inspector cancelled' },
+        },
+        {
+          hoursAgo: 3,
+          by: tomas,
+          comment: 'Liftcheck can send someone on Thursday. Shall I book it?',
+        },
       ],
     },
     {
@@ -148,11 +158,35 @@ function listOpenStories(people: SeedContext['people']): Story[] {
       hoursAgo: 90,
       dueAt: getDueTime(2, 10),
     },
-    { title: 'Reissue gate passes', creator: tomas, assignee: hana, hoursAgo: 40, dueAt: getEndOfDay(0) },
-    { title: 'Price the dock 4 ramp', creator: dan, assignee: dan, hoursAgo: 55, dueAt: getEndOfDay(5) },
-    { title: 'Close the fuel account', creator: ruth, assignee: sam, hoursAgo: 65, dueAt: getEndOfDay(2) },
+    {
+      title: 'Reissue gate passes',
+      creator: tomas,
+      assignee: hana,
+      hoursAgo: 40,
+      dueAt: getEndOfDay(0),
+    },
+    {
+      title: 'Price the dock 4 ramp',
+      creator: dan,
+      assignee: dan,
+      hoursAgo: 55,
+      dueAt: getEndOfDay(5),
+    },
+    {
+      title: 'Close the fuel account',
+      creator: ruth,
+      assignee: sam,
+      hoursAgo: 65,
+      dueAt: getEndOfDay(2),
+    },
     { title: 'Sample last quarter’s approvals', creator: omar, assignee: omar, hoursAgo: 45 },
-    { title: 'Sign the site lease', creator: ruth, assignee: ruth, hoursAgo: 35, dueAt: getEndOfDay(6) },
+    {
+      title: 'Sign the site lease',
+      creator: ruth,
+      assignee: ruth,
+      hoursAgo: 35,
+      dueAt: getEndOfDay(6),
+    },
   ];
 }
 

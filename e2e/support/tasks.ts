@@ -68,7 +68,8 @@ export async function expectSections(page: Page, expected: string[]) {
 export async function replaceNextAssignee(page: Page, userId: string) {
   await page.route(
     (url) => url.pathname === '/tasks' && url.search === '',
-    (route) => route.continue({ postData: { ...route.request().postDataJSON(), assigneeId: userId } }),
+    (route) =>
+      route.continue({ postData: { ...route.request().postDataJSON(), assigneeId: userId } }),
     { times: 1 },
   );
 }

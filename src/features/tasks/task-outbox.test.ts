@@ -30,11 +30,13 @@ async function startSimulation(faults: Fault[] = []) {
     const fault = remainingFaults.shift();
     if (fault === 'droppedRequest') return new ApiError();
     const response = handle();
-    if (fault === 'slowResponse') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    if (fault === 'slowResponse')
+      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
     return fault === 'droppedResponse' ? new ApiError() : response;
   };
   installFakeServer(server.buildResponses(transmit));
-  const launch = () => launchOutbox(taskOutboxHandler, { api: createApiClient('http://server.test') });
+  const launch = () =>
+    launchOutbox(taskOutboxHandler, { api: createApiClient('http://server.test') });
   const simulation = {
     server,
     app: await launch(),
@@ -82,7 +84,9 @@ test('an edit whose response was lost succeeds on replay, and so does the edit b
 });
 
 test('the edit behind a replayed one conflicts with a colleague’s later version', async () => {
-  const { editTask, editAsColleague, finishReplay } = await startWithStoredTask(['droppedResponse']);
+  const { editTask, editAsColleague, finishReplay } = await startWithStoredTask([
+    'droppedResponse',
+  ]);
   await editTask({ title: 'Recount' });
   await editTask({ priority: 'high' });
   editAsColleague({ priority: 'low' });

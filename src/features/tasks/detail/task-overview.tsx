@@ -63,7 +63,7 @@ export function TaskOverview({ task }: { task: DisplayedTask }): ReactElement {
         <RowGroup>
           {projectId && (
             <MenuRow
-              icon="folder-outline"
+              icon="layers-outline"
               label={projectName ?? t('tasks.fields.projectId')}
               onPress={() => openRecord({ type: 'project', id: projectId })}
             />

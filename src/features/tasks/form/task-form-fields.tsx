@@ -9,6 +9,8 @@ import { TextField } from '@/components/form/text-field';
 import { buildTextRules } from '@/components/form/validation';
 import { Icon } from '@/components/icon';
 import { PersonAvatar } from '@/features/directory/person-avatar';
+import { ProjectField } from '@/features/projects/project-field';
+import { useSelectableProjects } from '@/features/projects/queries';
 import { useNow } from '@/utils/use-now';
 
 import { AssigneeSheet } from '../assignee-sheet';
@@ -116,5 +118,21 @@ export function StatusFields({ control }: Props): ReactElement {
         />
       )}
     </>
+  );
+}
+
+export function TaskProjectField({ control }: Props): ReactElement {
+  const projects = useSelectableProjects().data;
+  const { field: idField, fieldState } = useController({ control, name: 'projectId' });
+  const { field: nameField } = useController({ control, name: 'projectName' });
+  return (
+    <ProjectField
+      value={idField.value}
+      error={fieldState.error?.message}
+      onChange={(projectId) => {
+        idField.onChange(projectId);
+        nameField.onChange(projects?.find(({ id }) => id === projectId)?.name ?? null);
+      }}
+    />
   );
 }

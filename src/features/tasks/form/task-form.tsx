@@ -10,7 +10,13 @@ import { FormSection } from '@/components/form/form-section';
 import { TextField } from '@/components/form/text-field';
 import { applyFieldErrors, buildTextRules } from '@/components/form/validation';
 
-import { AssigneeField, DueTimeField, PriorityField, StatusFields } from './task-form-fields';
+import {
+  AssigneeField,
+  DueTimeField,
+  PriorityField,
+  StatusFields,
+  TaskProjectField,
+} from './task-form-fields';
 import { type TaskFormValues, toFormValues, toTaskFields } from './task-form-values';
 import { type SaveOutcome, useSaveTask } from './use-save-task';
 
@@ -77,6 +83,7 @@ export function TaskForm({ task, isNew, refusal, onSaved }: Props): ReactElement
       <FormSection number={3} title={t('tasks.form.trackingSection')}>
         <PriorityField control={control} />
         <StatusFields control={control} />
+        <TaskProjectField control={control} />
       </FormSection>
     </FormContent>
   );

@@ -9,6 +9,7 @@ import { PagedList } from '@/components/screen/paged-list';
 import { TabScreen } from '@/components/screen/tab-screen';
 import { SectionHeader } from '@/components/section-header';
 import { useDirectory } from '@/features/directory/queries';
+import { useSelectableProjects } from '@/features/projects/queries';
 import { joinParts } from '@/utils/text';
 import { useNow } from '@/utils/use-now';
 
@@ -45,8 +46,9 @@ export function TasksScreen(): ReactElement {
   const [reschedulingTask, setReschedulingTask] = useState<Task | null>(null);
   const { query, tasks, unloadedCounts } = useTaskList(TASK_FILTERS[filterName]);
   const { toggleCompletion, rescheduleTask } = useTaskActions();
-  // Loaded now, so that the form's picker works if the signal goes.
+  // Loaded now, so that the form's pickers work if the signal goes.
   useDirectory();
+  useSelectableProjects();
 
   const isCompletedList = filterName === 'completed';
   const sections = useMemo(
