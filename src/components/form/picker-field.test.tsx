@@ -1,12 +1,14 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/app-providers';
 
 import { createTestServices } from '../../../test-support/services';
 import { PickerField } from './picker-field';
 
+const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 const OPTIONS = [
   { value: 'low', label: 'Low' },
   { value: 'high', label: 'High' },
@@ -15,9 +17,9 @@ const OPTIONS = [
 test('the platform’s picker reports the chosen value', async () => {
   const onChange = jest.fn();
   render(
-    <AppProviders services={createTestServices()}>
+<SafeAreaProvider initialMetrics={METRICS}><AppProviders services={createTestServices()}>
       <PickerField label="Priority" options={OPTIONS} value="low" onChange={onChange} />
-    </AppProviders>,
+    </AppProviders></SafeAreaProvider>,
   );
   await screen.findByText('Priority');
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Priority: Low' }));
