@@ -2,7 +2,11 @@ import type { Identity, TokenPair } from '@/api/schema';
 
 export function buildTokens(name = 'initial', expiresInSeconds = 900): TokenPair {
   const claims = btoa(JSON.stringify({ exp: Date.now() / 1000 + expiresInSeconds }));
-  return { accessToken: `${name}.${claims}.signature`, refreshToken: `${name}-refresh` };
+  return {
+    accessToken: `${name}.${claims}.signature`,
+    refreshToken: `${name}-refresh`,
+    signOutToken: `${name}-sign-out`,
+  };
 }
 
 export function buildIdentity(overrides?: Partial<Identity>): Identity {

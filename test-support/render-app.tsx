@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import type { Identity } from '@/api/schema';
 import { AppProviders } from '@/app-providers';
-import { saveSession } from '@/auth/session-storage';
+import { createSessionStorage } from '@/auth/session-storage';
 import type { Services } from '@/services/services';
 
 import { installFakeServer, type Responses } from './fake-server';
@@ -29,7 +29,11 @@ export async function renderApp({
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   const services = createTestServices(overrides);
-  if (identity) await saveSession(services.secureStorage, { tokens: buildTokens(), identity });
+  if (identity)
+    await createSessionStorage(services.secureStorage).saveSession({
+      tokens: buildTokens(),
+      identity,
+    });
   const requests = installFakeServer({ 'GET /me': identity ?? buildIdentity(), ...responses });
   renderRouter('./app', {
     initialUrl: url,

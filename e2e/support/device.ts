@@ -16,10 +16,22 @@ export async function submitCredentials(
   await tapButton(page, 'Sign in');
 }
 
+/** Ends in the inbox of `login.domain`, through the workspace picker if that shows. */
 export async function signIn(page: Page, login: Login) {
   await page.goto('/');
   await submitCredentials(page, login);
-  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  const inbox = page.getByRole('heading', { name: 'Inbox' });
+  const picker = page.getByRole('heading', { name: 'Choose a workspace' });
+  await expect(inbox.or(picker)).toBeVisible();
+  if (await picker.isVisible()) await tapButton(page, new RegExp(login.domain));
+  await expect(inbox).toBeVisible();
+}
+
+/** Starts on a tab screen. */
+export async function switchWorkspace(page: Page, domain: string) {
+  await openTab(page, 'More');
+  await tapButton(page, 'Switch workspace');
+  await tapButton(page, new RegExp(domain));
 }
 
 /** A string matches the whole name. */

@@ -28,6 +28,15 @@ pub struct Settings {
     #[arg(long, global = true, env = "COUNTERSIGN_PUBLIC_URL")]
     pub public_url: Option<Url>,
 
+    /// URL that returns the browser to the app after single sign-on.
+    #[arg(
+        long,
+        global = true,
+        env = "COUNTERSIGN_SSO_RETURN_URL",
+        default_value = "countersign://sso"
+    )]
+    pub sso_return_url: Url,
+
     #[command(flatten)]
     pub console: ConsoleSettings,
 

@@ -4,7 +4,6 @@ import { hasErrorCode } from '@/api/api-error';
 import type { TokenPair } from '@/api/schema';
 
 export type TokenManager = {
-  getRefreshToken: () => string;
   /** Calls `send` with an access token; after a 401, once more with a refreshed one. */
   runAuthorized: <T>(send: (accessToken: string) => Promise<T>) => Promise<T>;
 };
@@ -48,7 +47,6 @@ export function createTokenManager({
   }
 
   return {
-    getRefreshToken: () => tokens.refreshToken,
     runAuthorized: async (send) => {
       const accessToken = await getAccessToken();
       const sentTokens = tokens;

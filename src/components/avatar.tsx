@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +15,10 @@ function selectTone(name: string): Tone {
   return TONES[checksum % TONES.length] ?? 'info';
 }
 
-/** Initials, in a color that is stable for `name`. */
-export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
+type Props = { name: string; uri?: string; size?: number };
+
+/** The photo at `uri`, over initials in a color that is stable for `name`. */
+export function Avatar({ name, uri, size = 36 }: Props): ReactElement {
   const tone = selectTone(name);
   const { container } = useToneColors(tone);
   const fontSize = Math.max(10, Math.round(size * 0.36));
@@ -32,10 +35,16 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }): Re
       >
         {getInitials(name)}
       </AppText>
+      {uri && <Image source={{ uri }} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { borderRadius: cornerRadius.full, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    borderRadius: cornerRadius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -14,7 +14,7 @@ use super::{
     Actor, Credentials, SignInResult, finish_mobile_sign_in, verify_credentials, verify_mfa_code,
 };
 use crate::database::Device;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidJson;
 use crate::pagination::Page;
 use crate::state::AppState;
@@ -35,6 +35,15 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 struct RefreshTokenInput {
     #[garde(skip)]
     refresh_token: String,
+}
+
+/// Either token names the sign-in.
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
+struct SignOutInput {
+    refresh_token: Option<String>,
+    sign_out_token: Option<String>,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -83,13 +92,16 @@ async fn refresh_tokens(
     sessions::refresh_session(&state, &input.refresh_token).await.map(Json)
 }
 
-/// Ends the sign-in of a refresh token, in every workspace that it opened.
-#[utoipa::path(post, path = "/auth/logout", security(()), request_body = RefreshTokenInput, responses((status = NO_CONTENT)))]
+/// Ends a sign-in, in every workspace that it opened.
+#[utoipa::path(post, path = "/auth/logout", security(()), request_body = SignOutInput, responses((status = NO_CONTENT)))]
 async fn log_out(
     State(state): State<AppState>,
-    ValidJson(input): ValidJson<RefreshTokenInput>,
+    ValidJson(input): ValidJson<SignOutInput>,
 ) -> ApiResult<StatusCode> {
-    sessions::sign_out(&state, &input.refresh_token).await?;
+    let token = input.refresh_token.or(input.sign_out_token);
+    let token =
+        token.ok_or_else(|| ApiError::invalid_field("refreshToken", "This is required."))?;
+    sessions::sign_out(&state, &token).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

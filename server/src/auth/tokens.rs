@@ -14,6 +14,8 @@ use crate::timestamp::Timestamp;
 pub const ACCESS_AUDIENCE: &str = "access";
 /// The subject is the session id.
 pub(super) const WEB_AUDIENCE: &str = "web";
+/// The subject is the user id and the sign-in id.
+pub(super) const SIGN_OUT_AUDIENCE: &str = "sign_out";
 /// The subject is a `SignIn` that still needs its MFA code.
 pub(super) const MFA_AUDIENCE: &str = "mfa";
 

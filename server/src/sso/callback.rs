@@ -47,7 +47,7 @@ pub async fn handle_callback(
 
     let return_url = match attempt.device {
         Device::Web => CONSOLE_RETURN_PATH,
-        _ => "countersign://sso",
+        _ => state.settings.sso_return_url.as_str(),
     };
     if parameters.error.as_deref() == Some("access_denied") {
         return Ok(format!("{return_url}?error=cancelled"));

@@ -1,9 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/avatar';
+import { useAttachmentUri } from '@/features/attachments/queries';
 
-type Props = { userId: string; name: string; size?: number };
+import { useDirectory } from './queries';
 
-export function PersonAvatar({ name, size }: Props): ReactElement {
-  return <Avatar name={name} size={size} />;
+type AvatarProps = { name: string; size?: number };
+
+/** A member's photo, or their initials. */
+export function PersonAvatar({ userId, ...props }: AvatarProps & { userId: string }): ReactElement {
+  const member = useDirectory().data?.find(({ id }) => id === userId);
+  return <PhotoAvatar {...props} photoId={member?.photoId ?? null} />;
+}
+
+export function PhotoAvatar({
+  photoId,
+  ...props
+}: AvatarProps & { photoId: string | null }): ReactElement {
+  const { data: uri } = useAttachmentUri(photoId ? { id: photoId, fileName: 'photo.jpg' } : null);
+  return <Avatar {...props} uri={uri} />;
 }

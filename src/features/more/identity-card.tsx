@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { FeaturedCard } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { PersonAvatar } from '@/features/directory/person-avatar';
+import { WorkspaceSwitcher } from '@/features/workspaces/workspace-switcher';
 import { joinParts } from '@/utils/text';
 
 export function IdentityCard(): ReactElement {
@@ -23,6 +24,7 @@ export function IdentityCard(): ReactElement {
             {joinParts(t(`directory.roles.${role}`), user.team)}
           </AppText>
         </Column>
+        <WorkspaceSwitcher />
       </Row>
     </FeaturedCard>
   );

@@ -59,6 +59,20 @@ pub async fn insert_session(
     Ok(())
 }
 
+/// Returns the user id and the sign-in id of a session.
+pub async fn get_sign_in_key(
+    connection: &mut SqliteConnection,
+    session_id: Uuid,
+) -> sqlx::Result<(Uuid, Uuid)> {
+    sqlx::query!(
+        r#"SELECT user_id AS "user_id: Uuid", sign_in_id AS "sign_in_id: Uuid" FROM sessions WHERE id = ?"#,
+        session_id
+    )
+    .map(|row| (row.user_id, row.sign_in_id))
+    .fetch_one(connection)
+    .await
+}
+
 pub struct WorkspaceSession {
     pub id: Uuid,
     pub last_used_token_hash: Option<String>,

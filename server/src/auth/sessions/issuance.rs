@@ -5,9 +5,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::revocation::end_sign_in_of_token;
+use super::revocation::end_mobile_sign_in;
 use crate::audit::{self, NewAuditEntry};
-use crate::auth::tokens::ACCESS_AUDIENCE;
+use crate::auth::tokens::{ACCESS_AUDIENCE, SIGN_OUT_AUDIENCE};
 use crate::auth::{Actor, SignIn, queries};
 use crate::database::{Device, Origin, WriteTransaction};
 use crate::error::{ApiError, ApiResult};
@@ -24,6 +24,8 @@ const REFRESH_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(30);
 pub struct TokenPair {
     pub access_token: String,
     pub refresh_token: String,
+    /// Can only end this sign-in, so a device may keep it while locked, or to sign out later.
+    pub sign_out_token: String,
 }
 
 /// Starts a mobile session for a member whose identity the caller has established.
@@ -122,7 +124,7 @@ pub async fn refresh_session(state: &AppState, refresh_token: &str) -> ApiResult
 
     let is_retry = token.last_used_token_hash.as_ref() == Some(&token_hash);
     if !is_retry && token.parent_token_hash != token.last_used_token_hash {
-        end_sign_in_of_token(transaction, &token, "revoked").await?;
+        end_mobile_sign_in(transaction, token.user_id, token.sign_in_id, "revoked").await?;
         return Err(ApiError::unauthorized(
             "refreshToken was already replaced; the session has ended",
         ));
@@ -153,5 +155,11 @@ async fn issue_tokens(
     .await?;
     let access_token =
         state.token_signer.sign_token(ACCESS_AUDIENCE, session_id, now + ACCESS_TOKEN_LIFETIME)?;
-    Ok(TokenPair { access_token, refresh_token })
+    let sign_in_key = queries::get_sign_in_key(transaction, session_id).await?;
+    let sign_out_token = state.token_signer.sign_token(
+        SIGN_OUT_AUDIENCE,
+        sign_in_key,
+        now + REFRESH_TOKEN_LIFETIME,
+    )?;
+    Ok(TokenPair { access_token, refresh_token, sign_out_token })
 }

@@ -3,7 +3,8 @@
 use uuid::Uuid;
 
 use crate::audit::{self, NewAuditEntry};
-use crate::auth::queries::{self, EndedSession, RefreshToken};
+use crate::auth::queries::{self, EndedSession};
+use crate::auth::tokens::SIGN_OUT_AUDIENCE;
 use crate::database::{Device, Origin, WriteTransaction};
 use crate::error::ApiResult;
 use crate::keys::hash_sha256;
@@ -11,24 +12,31 @@ use crate::realtime::Room;
 use crate::records::RecordType;
 use crate::state::AppState;
 
-/// Ends the sign-in of `refresh_token`, if it has one.
-pub async fn sign_out(state: &AppState, refresh_token: &str) -> ApiResult<()> {
+/// Ends the sign-in of a refresh token or a sign-out token, if it has one.
+pub async fn sign_out(state: &AppState, token: &str) -> ApiResult<()> {
     let mut transaction = WriteTransaction::begin(state, Origin::maintenance()).await?;
     let now = transaction.now;
-    match queries::find_refresh_token(&mut transaction, &hash_sha256(refresh_token), now).await? {
-        Some(token) => end_sign_in_of_token(transaction, &token, "signed_out").await,
-        None => Ok(()),
-    }
+    let sign_in_key = match state.token_signer.verify_token(SIGN_OUT_AUDIENCE, token, now) {
+        Ok(sign_out_token) => Some(sign_out_token.subject),
+        Err(_) => queries::find_refresh_token(&mut transaction, &hash_sha256(token), now)
+            .await?
+            .map(|refresh_token| (refresh_token.user_id, refresh_token.sign_in_id)),
+    };
+    let Some((user_id, sign_in_id)) = sign_in_key else {
+        return Ok(());
+    };
+    end_mobile_sign_in(transaction, user_id, sign_in_id, "signed_out").await
 }
 
-pub(super) async fn end_sign_in_of_token(
+pub(super) async fn end_mobile_sign_in(
     mut transaction: WriteTransaction,
-    token: &RefreshToken,
+    user_id: Uuid,
+    sign_in_id: Uuid,
     action: &'static str,
 ) -> ApiResult<()> {
-    transaction.origin.user_id = Some(token.user_id);
+    transaction.origin.user_id = Some(user_id);
     transaction.origin.device = Device::Mobile;
-    end_sign_in(&mut transaction, token.user_id, token.sign_in_id, action).await?;
+    end_sign_in(&mut transaction, user_id, sign_in_id, action).await?;
     transaction.commit_without_audit_entry().await
 }
 

@@ -1,0 +1,1 @@
+export { SsoReturnScreen as default } from '@/features/sign-in/sso-return-screen';
