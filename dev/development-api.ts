@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/api/api-error';
 import type { Role } from '@/api/schema';
 
 export const TEST_PASSWORD = 'countersign-demo';
+export const TEST_MFA_SECRET = 'COUNTERSIGNDEMOKEY234567ABCDEFGH';
 
 export type MemberFixture = {
   email: string;

@@ -19,6 +19,7 @@ export function createTestAccountServices(): AccountServices {
   return {
     deviceName: 'Test phone',
     biometrics: createTestBiometrics(),
+    protectScreenContent: () => () => undefined,
     openAuthSession: async () => null,
   };
 }

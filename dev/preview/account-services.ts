@@ -31,5 +31,10 @@ function openAuthSession(url: string): Promise<string | null> {
 }
 
 export function createPreviewAccountServices(): AccountServices {
-  return { deviceName: 'Browser preview', biometrics, openAuthSession };
+  return {
+    deviceName: 'Browser preview',
+    biometrics,
+    protectScreenContent: () => () => undefined,
+    openAuthSession,
+  };
 }

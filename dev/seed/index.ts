@@ -1,4 +1,5 @@
 import { createWorkspace, setClockOffset } from '../development-api';
+import type { IdentityProvider } from '../identity-provider';
 import { listApprovalEvents } from './approvals';
 import { listChatEvents } from './chat';
 import { listDocumentEvents } from './documents';
@@ -19,9 +20,15 @@ const EVENT_SOURCES = [
 ];
 
 /** Creates the three workspaces, and replays the sample's history through the API in time order. */
-export async function seedServer(serverUrl: string): Promise<SeedContext> {
+export async function seedServer(
+  serverUrl: string,
+  sso?: IdentityProvider['settings'],
+): Promise<SeedContext> {
   await setClockOffset(serverUrl, -HISTORY_HOURS * 3600);
-  const { people } = await createWorkspace(serverUrl, sampleWorkspace);
+  const { people } = await createWorkspace(serverUrl, {
+    ...sampleWorkspace,
+    settings: { ...sampleWorkspace.settings, sso },
+  });
   await createWorkspace(serverUrl, emptyWorkspace);
   await createWorkspace(serverUrl, mobileDisabledWorkspace);
 

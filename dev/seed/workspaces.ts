@@ -1,8 +1,9 @@
-import type { MemberFixture, WorkspaceFixture } from '../development-api';
+import { type MemberFixture, TEST_MFA_SECRET, type WorkspaceFixture } from '../development-api';
 import { sampleRequestSettings } from './request-types';
 
 const ADMIN = 'admin@northgate.example';
 const MANAGER = 'manager@northgate.example';
+const MFA_LOGIN = 'mfa@northgate.example';
 
 const sampleMembers = {
   maya: {
@@ -78,6 +79,14 @@ const sampleMembers = {
     team: 'Finance',
     managerEmail: ADMIN,
   },
+  nadia: {
+    email: MFA_LOGIN,
+    name: 'Nadia Petrova',
+    role: 'approver',
+    title: 'Treasury analyst',
+    team: 'Finance',
+    managerEmail: ADMIN,
+  },
 } satisfies Record<string, MemberFixture>;
 
 export type SamplePersonKey = keyof typeof sampleMembers;
@@ -86,7 +95,7 @@ export const sampleWorkspace: WorkspaceFixture<SamplePersonKey> = {
   domain: 'northgate.example',
   name: 'Northgate Logistics',
   members: sampleMembers,
-  settings: sampleRequestSettings,
+  settings: { ...sampleRequestSettings, mfaSecrets: { [MFA_LOGIN]: TEST_MFA_SECRET } },
 };
 
 export const emptyWorkspace: WorkspaceFixture<'maya' | 'noor'> = {

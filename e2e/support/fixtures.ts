@@ -24,12 +24,16 @@ const PREVIEW_DIRECTORY = path.join(__dirname, '../../dev/preview/build');
 type PersonKey = 'member' | 'colleague' | 'approver' | 'manager' | 'auditor' | 'admin';
 export type TestWorkspace = CreatedWorkspace<PersonKey>;
 
+export function generateDomain() {
+  return `${randomUUID().slice(0, 8)}.example`;
+}
+
 /** Everyone but the auditor and the admin is in team Operations, under the manager. */
 export function createTestWorkspace(
   serverUrl: string,
   settings?: Record<string, unknown>,
+  domain = generateDomain(),
 ): Promise<TestWorkspace> {
-  const domain = `${randomUUID().slice(0, 8)}.example`;
   const team = { team: 'Operations', managerEmail: `manager@${domain}` };
   return createWorkspace(serverUrl, {
     domain,
@@ -66,9 +70,13 @@ type TestFixtures = {
 
 export const test = base.extend<TestFixtures, { server: ServerProcess; previewUrl: string }>({
   server: [
-    async ({}, provide) => {
+    async ({ previewUrl }, provide) => {
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'countersign-'));
-      const server = await startServer({ port: await getPort(), dataDirectory });
+      const server = await startServer({
+        port: await getPort(),
+        dataDirectory,
+        environment: { COUNTERSIGN_SSO_RETURN_URL: `${previewUrl}/sso-return` },
+      });
       await provide(server);
       await server.stop('SIGKILL');
       await rm(dataDirectory, { recursive: true });

@@ -22,6 +22,8 @@ export type AccountServices = {
   /** Names this device in the account's list of devices. */
   deviceName: string | null;
   biometrics: Biometrics;
+  /** Keeps the app's content out of the system's snapshots. Returns the function that undoes it. */
+  protectScreenContent: () => () => void;
   /** Opens a browser sheet, and returns the URL that led back to the app; null if it was closed. */
   openAuthSession: (url: string) => Promise<string | null>;
 };

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAuth } from '@/auth/auth-context';
 import { AppMark } from '@/components/app-mark';
 import { Screen } from '@/components/screen/screen';
+import { useServices } from '@/services/services';
 
 import { LockOfferSheet } from './lock-offer-sheet';
 import { LockScreen } from './lock-screen';
@@ -17,6 +18,11 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   const isLockEnabled = useAuth((state) => state.isLockEnabled);
   const isLocked = useAuth((state) => state.isLocked);
   const isActive = useBackgroundLock();
+  const { protectScreenContent } = useServices();
+  useEffect(
+    () => (isLockEnabled ? protectScreenContent() : undefined),
+    [isLockEnabled, protectScreenContent],
+  );
   const isCovered = isLocked || (isLockEnabled && !isActive);
   return (
     <>
