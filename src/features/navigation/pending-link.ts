@@ -4,10 +4,12 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
-import type { AuthPhase } from '@/auth/auth-store';
+import { useAuth, useIsUnlocked } from '@/auth/auth-context';
+import type { AuthPhase } from '@/auth/auth-state';
 import { useSession } from '@/auth/session-context';
+import { showErrorToast } from '@/components/toast';
 
-const SIGNED_OUT_PATHS = ['/', '/sign-in', '/mobile-access-disabled'];
+const SIGNED_OUT_PATHS = ['/', '/sign-in', '/sso', '/mobile-access-disabled'];
 
 type PendingLink = {
   path: string;
@@ -36,7 +38,8 @@ export function useCapturePendingLink(phase: AuthPhase): void {
   const isRestored = phase !== 'restoring';
   const captureUrl = useEffectEvent((linkUrl: string) => {
     const path = convertUrlToPath(linkUrl);
-    if (phase !== 'signedIn' && !SIGNED_OUT_PATHS.includes(path)) openLink({ path });
+    const isSignedOutPath = SIGNED_OUT_PATHS.includes(path.replace(/\?.*/, ''));
+    if (phase !== 'signedIn' && !isSignedOutPath) openLink({ path });
   });
   useEffect(() => {
     if (url && isRestored) captureUrl(url);
@@ -45,9 +48,19 @@ export function useCapturePendingLink(phase: AuthPhase): void {
 
 /** Opens the pending link above the tabs. Call it inside the signed-in navigator. */
 export function useOpenPendingLink(): void {
-  const { api } = useSession();
+  const { api, workspaceId } = useSession();
+  const switchWorkspace = useAuth((state) => state.switchWorkspace);
+  const isUnlocked = useIsUnlocked();
 
   const followLink = useEffectEvent((link: PendingLink) => {
+    if (link.workspaceId && link.workspaceId !== workspaceId) {
+      // The link stays pending: the switch remounts the navigator, which then opens it.
+      switchWorkspace(link.workspaceId).catch((error: unknown) => {
+        usePendingLink.setState({ link: null });
+        showErrorToast(error);
+      });
+      return;
+    }
     usePendingLink.setState({ link: null });
     router.navigate(link.path);
     if (!link.inboxTargetId) return;
@@ -58,9 +71,10 @@ export function useOpenPendingLink(): void {
   });
 
   useEffect(() => {
+    if (!isUnlocked) return;
     const unsubscribe = usePendingLink.subscribe(({ link }) => link && followLink(link));
     const { link } = usePendingLink.getState();
     if (link) followLink(link);
     return unsubscribe;
-  }, []);
+  }, [isUnlocked]);
 }
