@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -44,9 +51,15 @@ export function AttachmentsField<Values extends FieldValues>({
   const [isPicking, setIsPicking] = useState(false);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const attachments: Attachment[] = field.value;
-  const { uploads, startUpload, removeUpload } = useUploads((attachment) =>
-    field.onChange([...attachments, attachment]),
-  );
+  // An upload ends long after the render that started it, and two can end before the next render.
+  const latestAttachments = useRef(attachments);
+  useEffect(() => {
+    latestAttachments.current = attachments;
+  }, [attachments]);
+  const { uploads, startUpload, removeUpload } = useUploads((attachment) => {
+    latestAttachments.current = [...latestAttachments.current, attachment];
+    field.onChange(latestAttachments.current);
+  });
 
   function validate(value: Attachment[]): string | true {
     if (uploads.some((upload) => upload.error)) return t('attachments.errors.uploadFailed');

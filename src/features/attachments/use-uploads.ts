@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Attachment } from '@/api/schema';
 import { useSession } from '@/auth/session-context';
@@ -23,10 +23,6 @@ export function useUploads(onUploaded: (attachment: Attachment) => void): Upload
   const services = useServices();
   const [uploads, setUploads] = useState<Upload[]>([]);
   const [controllers] = useState(() => new Map<LocalFile, AbortController>());
-  const latestOnUploaded = useRef(onUploaded);
-  useEffect(() => {
-    latestOnUploaded.current = onUploaded;
-  });
   useEffect(
     () => () => {
       for (const [file, controller] of controllers) {
@@ -60,7 +56,7 @@ export function useUploads(onUploaded: (attachment: Attachment) => void): Upload
       (attachment) => {
         if (signal.aborted) return;
         removeUpload(file);
-        latestOnUploaded.current(attachment);
+        onUploaded(attachment);
       },
       (error: unknown) => updateUpload(file, { error }),
     );
