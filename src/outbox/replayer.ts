@@ -93,7 +93,7 @@ export function startReplay(
     while ((next = findNextEntry(store.getState().entries))) {
       try {
         const claimed = await claimNextEntry();
-        if (claimed) await sendEntry(claimed);
+        if (claimed && !isStopped) await sendEntry(claimed);
       } catch (storageError) {
         scheduleRetry(next, storageError);
       }

@@ -8,7 +8,15 @@ import { AppProviders } from '@/app-providers';
 import { createTestServices } from '../../../test-support/services';
 import { PickerField } from './picker-field';
 
-const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 const OPTIONS = [
   { value: 'low', label: 'Low' },
   { value: 'high', label: 'High' },
@@ -17,9 +25,11 @@ const OPTIONS = [
 test('the platform’s picker reports the chosen value', async () => {
   const onChange = jest.fn();
   render(
-<SafeAreaProvider initialMetrics={METRICS}><AppProviders services={createTestServices()}>
-      <PickerField label="Priority" options={OPTIONS} value="low" onChange={onChange} />
-    </AppProviders></SafeAreaProvider>,
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <AppProviders services={createTestServices()}>
+        <PickerField label="Priority" options={OPTIONS} value="low" onChange={onChange} />
+      </AppProviders>
+    </SafeAreaProvider>,
   );
   await screen.findByText('Priority');
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Priority: Low' }));

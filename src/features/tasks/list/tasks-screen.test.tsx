@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Task, TaskPatch } from '@/api/schema';
 
@@ -7,6 +7,11 @@ import { buildPage } from '../../../../test-support/fixtures';
 import { renderApp } from '../../../../test-support/render-app';
 import { buildTask } from '../../../../test-support/tasks';
 import { toEndOfDay } from '../due-time';
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 
 const mockRecordRowRender = jest.fn();
 jest.mock('../task-row', () => {
@@ -72,7 +77,9 @@ test('a screen reader action reschedules a task', async () => {
 test('a task whose completion is refused returns to the list as not saved', async () => {
   await renderTasks([buildTask()], { 'PATCH /tasks/task-1': buildApiError(403, 'not_permitted') });
   fireEvent.press(await screen.findByRole('checkbox', CHECKBOX));
-  expect(await screen.findByRole('button', { name: /cold store.*Not saved/ })).toBeOnTheScreen();
+  await screen.findByText('1 change needs your attention');
+  const row = screen.getByRole('button', { name: /Count cold store stock/ });
+  expect(within(row).getByText('Not saved')).toBeOnTheScreen();
 });
 
 test('a task that the user may not edit has no checkbox', async () => {
