@@ -207,8 +207,6 @@ function convertStoryToEvents(
   async function createApproval(): Promise<void> {
     const amount = dollars ? { minorUnits: dollars * 100, currency: 'USD' } : null;
     const approverIds = approvers.map((approver) => approver.id);
-    // Renews an expired token, which an upload would meet as a closed connection.
-    await requester.api.get('/me');
     const attachmentIds = pdfName
       ? [(await uploadSampleFile(serverUrl, requester, 'pdf', pdfName)).id]
       : [];
