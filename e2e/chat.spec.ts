@@ -29,7 +29,7 @@ test('check 6: a message becomes a prefilled task that links back to it', async 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(PROBLEM);
   await tapButton(page, 'Create task');
 
-  await tapButton(page, /TSK-1/);
+  await expect(page.getByRole('heading', { name: 'TSK-1' })).toBeVisible();
   await tapButton(page, /From a message by Leo Martin/);
   await expect(page.getByRole('group', { name: 'Linked message' })).toContainText(PROBLEM);
 });

@@ -40,7 +40,7 @@ test('creating and members', async ({ page, sample }) => {
   await tapButton(page, 'New');
   await captureScreen(page, 'chat-new');
   await tapButton(page, /New channel/);
-  await page.getByRole('checkbox', { name: /Dan Cole/ }).click();
+  await page.getByRole('checkbox', { name: /^Dan Cole/ }).click();
   await tapButton(page, 'Create channel');
   await captureScreen(page, 'channel-form');
   await page.goto('/');

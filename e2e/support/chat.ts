@@ -62,10 +62,14 @@ export async function openMessageActions(message: Locator) {
   await page.mouse.up();
 }
 
-/** The numbered messages that the list has rendered, from top to bottom. */
-function readRenderedBodies(page: Page) {
+/** The numbered messages in the viewport, from top to bottom. */
+function readVisibleBodies(page: Page) {
   return findText(page, /^Pallet \d+$/).evaluateAll((elements) =>
     elements
+      .filter((element) => {
+        const { top } = element.getBoundingClientRect();
+        return top >= 0 && top < window.innerHeight;
+      })
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((element) => element.textContent ?? ''),
   );
@@ -76,10 +80,10 @@ export async function scrollHistory(page: Page, direction: 'up' | 'down', lastBo
   const seenBodies = new Set<string>();
   await page.mouse.move(200, 400);
   await expect(async () => {
-    const bodies = await readRenderedBodies(page);
+    const bodies = await readVisibleBodies(page);
     expect(bodies, 'no message is rendered twice').toEqual([...new Set(bodies)]);
     for (const body of direction === 'up' ? bodies.reverse() : bodies) seenBodies.add(body);
-    await page.mouse.wheel(0, direction === 'up' ? -350 : 350);
+    await page.mouse.wheel(0, direction === 'up' ? -300 : 300);
     expect(seenBodies).toContain(lastBody);
   }).toPass({ intervals: [100], timeout: 60_000 });
   return [...seenBodies];

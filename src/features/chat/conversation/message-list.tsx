@@ -1,13 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
-  Keyboard,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  StyleSheet,
-  View,
-} from 'react-native';
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { ConversationDetail } from '@/api/schema';
@@ -31,6 +33,8 @@ import { useReadMarker } from './use-read-marker';
 
 /** Within this fraction of the list's height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.3;
+/** With this many messages below the visible ones, the list offers to jump past them. */
+const JUMP_BUTTON_MESSAGE_COUNT = 3;
 
 /** Where the list opens. */
 export type Anchor = { kind: 'link' | 'unread' | 'latest'; sequence: number };
@@ -49,7 +53,7 @@ export function MessageList({ ref, conversation, anchor, onAnchorChange }: Props
   const { user } = useIdentity();
   const isOnline = useIsOnline();
   const list = useRef<FlashListRef<HistoryRow>>(null);
-  const [isNearEnd, setIsNearEnd] = useState(true);
+  const [lastVisibleKey, setLastVisibleKey] = useState<string>();
   const [selectedRow, setSelectedRow] = useState<HistoryRow>();
   const entries = useOutboxEntries(messageOutboxHandler, conversation.id);
   const { messages, isLoading, hasOlder, hasNewer, status, loadOlder, loadNewer } =
@@ -58,7 +62,13 @@ export function MessageList({ ref, conversation, anchor, onAnchorChange }: Props
     const unreadAfterSequence = anchor.kind === 'unread' ? anchor.sequence - 1 : undefined;
     return buildHistoryRows({ messages, entries, user, unreadAfterSequence });
   }, [messages, entries, user, anchor]);
-  useReadMarker(conversation, !isLoading && !hasNewer && (isNearEnd || anchor.kind === 'unread'));
+  // A queued message follows every loaded one.
+  const lastVisibleRow = rows.find(({ key }) => key === lastVisibleKey);
+  const lastVisibleSequence =
+    lastVisibleRow && (lastVisibleRow.stored ?? messages.at(-1))?.sequence;
+  const unseenCount =
+    conversation.lastSequence - (lastVisibleSequence ?? conversation.lastSequence);
+  useReadMarker(conversation, lastVisibleSequence ?? 0);
 
   function showLatest(): void {
     if (hasNewer && isOnline)
@@ -67,11 +77,11 @@ export function MessageList({ ref, conversation, anchor, onAnchorChange }: Props
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsNearEnd(distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD);
-  }
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: { key: string }[] }) =>
+      setLastVisibleKey((previousKey) => viewableItems.at(-1)?.key ?? previousKey),
+    [],
+  );
 
   function openActions(row: HistoryRow): void {
     Keyboard.dismiss();
@@ -129,14 +139,14 @@ export function MessageList({ ref, conversation, anchor, onAnchorChange }: Props
         onStartReachedThreshold={2}
         onEndReached={loadNewer}
         onEndReachedThreshold={2}
-        onScroll={handleScroll}
+        onViewableItemsChanged={handleViewableItemsChanged}
         ListHeaderComponent={hasOlder ? <HistoryEdge status={status} /> : null}
         ListFooterComponent={hasNewer ? <HistoryEdge status={status} /> : null}
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {!isNearEnd && (
+      {unseenCount >= JUMP_BUTTON_MESSAGE_COUNT && (
         <View style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"

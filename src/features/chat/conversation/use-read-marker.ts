@@ -7,6 +7,9 @@ import type { Conversation } from '@/api/schema';
 
 import { useMarkRead } from '../mutations';
 
+/** Scrolling through unread messages sends one request, when it pauses. */
+const DEBOUNCE_DELAY_MS = 200;
+
 function useIsInForeground(): boolean {
   return useSyncExternalStore(
     (listener) => focusManager.subscribe(listener),
@@ -14,15 +17,17 @@ function useIsInForeground(): boolean {
   );
 }
 
-/** Marks the conversation read while the user can see it and `isShowingLatest` holds. */
+/** Marks the messages up to `visibleSequence` as read, while the user can see the screen. */
 export function useReadMarker(
-  { id, lastSequence, lastReadSequence }: Conversation,
-  isShowingLatest: boolean,
+  { id, lastReadSequence }: Conversation,
+  visibleSequence: number,
 ): void {
   const { mutate } = useMarkRead(id);
-  const conditions = [isShowingLatest, useIsFocused(), useIsInForeground(), useIsOnline()];
-  const shouldMark = lastReadSequence < lastSequence && conditions.every(Boolean);
+  const conditions = [useIsFocused(), useIsInForeground(), useIsOnline()];
+  const shouldMark = lastReadSequence < visibleSequence && conditions.every(Boolean);
   useEffect(() => {
-    if (shouldMark) mutate(lastSequence);
-  }, [shouldMark, lastSequence, mutate]);
+    if (!shouldMark) return;
+    const timer = setTimeout(() => mutate(visibleSequence), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shouldMark, visibleSequence, mutate]);
 }
