@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { Conversation } from '@/api/schema';
+import { useIsUnlocked } from '@/auth/auth-context';
 
 import { useMarkRead } from '../mutations';
 
@@ -23,7 +24,7 @@ export function useReadMarker(
   visibleSequence: number,
 ): void {
   const { mutate } = useMarkRead(id);
-  const conditions = [useIsFocused(), useIsInForeground(), useIsOnline()];
+  const conditions = [useIsFocused(), useIsInForeground(), useIsUnlocked(), useIsOnline()];
   const shouldMark = lastReadSequence < visibleSequence && conditions.every(Boolean);
   useEffect(() => {
     if (!shouldMark) return;
