@@ -74,7 +74,7 @@ pub async fn list_responsible_manager_ids(
         )
         SELECT user_id AS "user_id!: Uuid" FROM manager
         UNION ALL
-        SELECT user_id FROM memberships
+        SELECT user_id FROM memberships INDEXED BY active_admins
         WHERE workspace_id = ?1 AND role = 'admin' AND is_active AND NOT EXISTS (SELECT 1 FROM manager)"#,
         workspace_id,
         user_id

@@ -12,7 +12,6 @@ use crate::auth::Actor;
 use crate::database::{Origin, WriteTransaction};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::members::commands::commit_account_change;
-use crate::members::{self, Role};
 use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
@@ -102,29 +101,13 @@ pub async fn regenerate_recovery_codes(
     commit_recovery_codes(transaction, actor.user_id, "recovery_codes_replaced").await
 }
 
-pub async fn disable_mfa(state: &AppState, actor: &Actor) -> ApiResult<()> {
-    let transaction = WriteTransaction::begin(state, actor.to_origin()).await?;
-    commit_factor_deletion(transaction, actor.user_id, "mfa_disabled").await
+/// Turns MFA off for someone who lost their authenticator. The caller decides who may.
+pub async fn reset_mfa(state: &AppState, origin: Origin, user_id: Uuid) -> ApiResult<()> {
+    remove_factor(state, origin, user_id, "mfa_reset").await
 }
 
-/// Turns MFA off for a member who lost their authenticator. MFA protects every workspace of an
-/// account, so a person who does this must be an admin in all of them.
-pub async fn reset_mfa(state: &AppState, origin: Origin, user_id: Uuid) -> ApiResult<()> {
-    let mut transaction = WriteTransaction::begin(state, origin).await?;
-    let workspace_ids = members::list_workspace_ids(&mut transaction, user_id).await?;
-    if !workspace_ids.contains(&origin.workspace_id) {
-        return Err(ApiError::not_found(format!("user {user_id} is not an active member")));
-    }
-    if let Some(admin_id) = origin.user_id {
-        for workspace_id in workspace_ids {
-            let admin = members::find_member(&mut transaction, workspace_id, admin_id).await?;
-            if admin.is_none_or(|admin| admin.role != Role::Admin) {
-                let message = "This person also belongs to another workspace. Ask the server’s operator to reset it.";
-                return Err(ApiError::new(ErrorCode::NotPermitted, message));
-            }
-        }
-    }
-    commit_factor_deletion(transaction, user_id, "mfa_reset").await
+pub async fn disable_mfa(state: &AppState, actor: &Actor) -> ApiResult<()> {
+    remove_factor(state, actor.to_origin(), actor.user_id, "mfa_disabled").await
 }
 
 fn build_factor(state: &AppState, user_id: Uuid, secret: &Secret) -> ApiResult<Factor> {
@@ -150,11 +133,13 @@ async fn commit_recovery_codes(
     Ok(RecoveryCodes { recovery_codes })
 }
 
-async fn commit_factor_deletion(
-    mut transaction: WriteTransaction,
+async fn remove_factor(
+    state: &AppState,
+    origin: Origin,
     user_id: Uuid,
     action: &'static str,
 ) -> ApiResult<()> {
+    let mut transaction = WriteTransaction::begin(state, origin).await?;
     if !queries::is_enabled(&mut transaction, user_id).await? {
         return Ok(());
     }

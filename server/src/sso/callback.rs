@@ -12,7 +12,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::keys::{generate_secret_token, hash_sha256};
 use crate::records::RecordType;
 use crate::state::AppState;
-use crate::{auth, members};
+use crate::{auth, invitations, members};
 
 const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(2);
 const CONSOLE_RETURN_PATH: &str = "/console/sso/complete";
@@ -108,7 +108,12 @@ async fn link_identity(
 ) -> ApiResult<Uuid> {
     let email = identity.email.as_deref().ok_or_else(build_not_member_error)?;
     let account = auth::find_member_account(transaction, provider.workspace_id, email).await?;
-    let user_id = account.map(|account| account.id).ok_or_else(build_not_member_error)?;
+    let user_id = match account {
+        Some(account) => account.id,
+        None => invitations::accept_invitation_by_sso(transaction, email)
+            .await?
+            .ok_or_else(build_not_member_error)?,
+    };
     if !queries::insert_identity(transaction, provider, &identity.subject, user_id).await? {
         return Err(build_not_member_error());
     }

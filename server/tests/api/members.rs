@@ -1,3 +1,6 @@
+use countersign::database::Origin;
+use countersign::members::Role;
+use countersign::people::{Position, update_member};
 use serde_json::json;
 
 use crate::authorization::Rule;
@@ -21,4 +24,15 @@ async fn directory_pages_through_one_workspace_by_name() {
         names,
         ["admin", "approver", "auditor", "manager", "member", "requester", "second_approver"]
     );
+}
+
+#[tokio::test]
+async fn role_change_takes_effect_on_the_next_request_and_the_socket() {
+    let app = TestApp::start().await;
+    let mut socket = app.auditor.connect_socket().await.unwrap();
+    let (origin, position) =
+        (Origin::system(app.workspace_id), Position::new(Role::Member, "", ""));
+    update_member(app.get_state(), origin, app.auditor.user_id, position, &[]).await.unwrap();
+    app.auditor.get("/audit").await.assert_error(403, "not_permitted");
+    socket.assert_disconnected().await;
 }

@@ -1,7 +1,12 @@
 pub mod authorization;
+mod identity_provider;
+pub mod mfa;
 mod sessions;
 mod sign_in;
+mod sso;
+pub mod workspaces;
 
+use countersign::database::{Origin, WriteTransaction};
 use serde_json::{Value, json};
 
 use crate::support::{DOMAIN, PASSWORD, TestApp, TestClient, TestResponse};
@@ -26,4 +31,12 @@ pub async fn log_out(app: &TestApp, tokens: &Value) -> TestResponse {
 
 pub fn build_client(app: &TestApp, tokens: &Value) -> TestClient {
     app.anonymous.with_access_token(tokens["accessToken"].as_str().unwrap())
+}
+
+/// Puts the database in a state that would take many requests to reach.
+pub async fn execute_statement(app: &TestApp, statement: &'static str) {
+    let mut transaction =
+        WriteTransaction::begin(app.get_state(), Origin::maintenance()).await.unwrap();
+    sqlx::query(statement).execute(&mut *transaction).await.unwrap();
+    transaction.commit_without_audit_entry().await.unwrap();
 }

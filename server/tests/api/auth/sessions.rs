@@ -1,4 +1,8 @@
 use chrono::TimeDelta;
+use countersign::auth::web_sessions::{authenticate_web_token, start_web_session};
+use countersign::auth::{SignIn, get_account};
+use countersign::database::Device;
+use serde_json::json;
 
 use super::{build_client, log_in_as_member, log_out, refresh_tokens};
 use crate::support::TestApp;
@@ -73,4 +77,35 @@ async fn refresh_token_is_stored_hashed() {
         .await
         .unwrap();
     assert!(hashes.contains(&expected_hash));
+}
+
+#[tokio::test]
+async fn sign_out_token_ends_the_session() {
+    let app = TestApp::start().await;
+    let tokens = log_in_as_member(&app).await;
+    let body = json!({ "signOutToken": tokens["signOutToken"] });
+    app.anonymous.post("/auth/logout", body).await.expect_success();
+    refresh_tokens(&app, &tokens).await.assert_error(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn sign_out_token_opens_no_data() {
+    let app = TestApp::start().await;
+    let token = log_in_as_member(&app).await["signOutToken"].clone();
+    let misused_tokens = json!({ "accessToken": token, "refreshToken": token });
+    assert_eq!(build_client(&app, &misused_tokens).get("/me").await.status, 401);
+    assert_eq!(refresh_tokens(&app, &misused_tokens).await.status, 401);
+}
+
+#[tokio::test]
+async fn web_and_mobile_tokens_are_not_interchangeable() {
+    let app = TestApp::start().await;
+    let state = app.get_state();
+    let mut reader = state.database.acquire_reader().await.unwrap();
+    let account = get_account(&mut reader, app.admin.user_id).await.unwrap();
+    let sign_in = SignIn { device: Device::Web, ..SignIn::for_account(app.workspace_id, account) };
+    let cookie_value = start_web_session(state, &sign_in).await.unwrap();
+    assert!(authenticate_web_token(state, &cookie_value).await.is_ok());
+    assert_eq!(app.anonymous.with_access_token(&cookie_value).get("/me").await.status, 401);
+    assert!(authenticate_web_token(state, app.admin.access_token.as_ref().unwrap()).await.is_err());
 }

@@ -73,3 +73,10 @@ async fn rate_limit_ends_after_fifteen_minutes() {
     app.advance_clock(TimeDelta::minutes(15)).await;
     assert_eq!(log_in(&app, EMAIL, PASSWORD).await.status, 200);
 }
+
+#[tokio::test]
+async fn unknown_email_is_rate_limited_like_a_known_one() {
+    let app = TestApp::start().await;
+    join_all((0..10).map(|_| log_in(&app, "nobody@acme.example", "wrong"))).await;
+    log_in(&app, "nobody@acme.example", "wrong").await.assert_error(429, "rate_limited");
+}
