@@ -19,7 +19,7 @@ export const alerts = {
   },
   categories: {
     blockers: { label: 'Blockers', description: 'A task can’t go on' },
-    sla_risk: { label: 'SLA risk', description: 'Time is running out, or has' },
+    sla_risk: { label: 'SLA risk', description: 'A deadline is close or has passed' },
     mentions: { label: 'Mentions', description: 'Someone names you in chat' },
     approvals: { label: 'Approvals', description: 'To decide, escalated or decided' },
     assignments: { label: 'Tasks and requests', description: 'Assigned to you, or updated' },
