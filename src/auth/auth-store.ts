@@ -9,8 +9,6 @@ import { sendPendingSignOuts } from './pending-sign-outs';
 import { createSessionLifecycle, SIGNED_OUT_STATUS } from './session-lifecycle';
 import { createSignInActions } from './sign-in-actions';
 
-export type { AuthPhase } from './auth-state';
-
 export function createAuthStore(services: Services): StoreApi<AuthState> {
   return createStore<AuthState>((_set, _get, store) => {
     const lifecycle = createSessionLifecycle(services, store);
