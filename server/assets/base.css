@@ -212,7 +212,10 @@ select {
 }
 
 textarea {
+  min-height: 112px;
+  max-height: 320px;
   resize: vertical;
+  field-sizing: content;
 }
 ::placeholder {
   color: var(--on-surface-variant);

@@ -243,6 +243,11 @@ a.row > .icon {
   flex: 1;
   min-width: 0;
 }
+.person .row-text > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
 .wide-only {
   display: none;
 }
@@ -297,12 +302,19 @@ form.setting {
 .confirmation summary::-webkit-details-marker {
   display: none;
 }
+.confirmation[open] .while-closed,
+.confirmation:not([open]) .while-open {
+  display: none;
+}
 .confirmation[open] {
+  display: flex;
   flex-basis: 100%;
+  flex-direction: column-reverse;
+  gap: 8px;
+  align-items: start;
 }
 .confirmation form {
   gap: 12px;
-  margin-top: 12px;
 }
 .copyable {
   padding: 12px 14px;

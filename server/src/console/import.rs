@@ -11,6 +11,7 @@ use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 
 use super::labels;
+use super::people_list::INVITED_LIST_PATH;
 use super::session::{ConsoleSession, Notice};
 use crate::error::{ApiError, ApiResult};
 use crate::pages::{FormErrors, PageResult, render_page};
@@ -84,7 +85,7 @@ async fn confirm_import(
     let (_, sheet) = read_sheet(multipart).await?;
     match import::import_people(&state, session.to_origin(), &sheet).await? {
         Ok(plan) if plan.changes.iter().any(|change| change.before.is_none()) => {
-            Notice::Imported.redirect_to("/console/people?status=invited")
+            Notice::Imported.redirect_to(INVITED_LIST_PATH)
         }
         Ok(_) => Notice::Imported.redirect_to("/console/people"),
         Err(row_errors) => render_refusal(session, FormErrors::default(), row_errors),

@@ -6,6 +6,7 @@ use axum::extract::State;
 use axum::routing::{get, post};
 
 use super::labels;
+use super::people_list::INVITED_LIST_PATH;
 use super::position_form::{PersonForm, PositionFields};
 use super::session::{ConsoleSession, Notice};
 use crate::csv_export::{BATCH_SIZE, Cell, CsvRow, stream_csv};
@@ -20,6 +21,7 @@ pub fn build_router() -> Router<AppState> {
     Router::new()
         .route("/console/invitations/new", get(show_form).post(submit_form))
         .route("/console/invitations/links", post(export_links))
+        .route("/console/invitations/renewal", post(renew_expired_invitations))
         .route("/console/invitations/{id}", get(show_invitation))
         .route("/console/invitations/{id}/renewal", post(renew_invitation))
         .route("/console/invitations/{id}/revocation", post(revoke_invitation))
@@ -106,7 +108,7 @@ async fn show_invitation(
     let link = (!state.senders.can_send_mail())
         .then(|| invitations::build_link(&state, &invitation, LinkChannel::Copied))
         .transpose()?;
-    let is_expired = invitation.expires_at <= state.clock.now();
+    let is_expired = invitation.is_expired(state.clock.now());
     render_page(&InvitationPage { session, invitation, is_expired, link })
 }
 
@@ -119,13 +121,21 @@ async fn renew_invitation(
     Notice::Renewed.redirect_to(&format!("/console/invitations/{id}"))
 }
 
+async fn renew_expired_invitations(
+    State(state): State<AppState>,
+    session: ConsoleSession,
+) -> PageResult {
+    invitations::renew_expired_invitations(&state, session.to_origin()).await?;
+    Notice::Renewed.redirect_to(INVITED_LIST_PATH)
+}
+
 async fn revoke_invitation(
     State(state): State<AppState>,
     session: ConsoleSession,
     PageId(id): PageId,
 ) -> PageResult {
     invitations::revoke_invitation(&state, session.to_origin(), id).await?;
-    Notice::Revoked.redirect_to("/console/people?status=invited")
+    Notice::Revoked.redirect_to(INVITED_LIST_PATH)
 }
 
 async fn export_links(State(state): State<AppState>, session: ConsoleSession) -> PageResult {

@@ -8,9 +8,12 @@ use super::labels;
 use super::session::ConsoleSession;
 use crate::error::ApiResult;
 use crate::extract::QueryParameters;
+use crate::invitations;
 use crate::pages::{PageResult, render_page};
 use crate::people::{Person, PersonStatus, Roster, get_variant_name};
 use crate::state::AppState;
+
+pub const INVITED_LIST_PATH: &str = "/console/people?status=invited";
 
 const PAGE_SIZE: usize = 50;
 const TABS: [(PersonStatus, &str); 3] = [
@@ -57,6 +60,7 @@ struct PeoplePage<'a> {
     previous_path: Option<String>,
     next_path: Option<String>,
     can_export_links: bool,
+    expired_invitation_count: usize,
 }
 
 async fn show_people(
@@ -66,8 +70,16 @@ async fn show_people(
 ) -> PageResult {
     let QueryParameters(parameters) = parameters?;
     let ListParameters { status, offset, .. } = parameters;
-    let roster =
-        Roster::load(&mut *state.database.acquire_reader().await?, session.workspace.id).await?;
+    let mut reader = state.database.acquire_reader().await?;
+    let roster = Roster::load(&mut reader, session.workspace.id).await?;
+    let invitations = match status {
+        PersonStatus::Invited => {
+            invitations::list_invitations(&mut reader, session.workspace.id).await?
+        }
+        _ => Vec::new(),
+    };
+    drop(reader);
+    let now = state.clock.now();
     let query = parameters.query.trim().to_lowercase();
     let matches = roster.list_people(|person| {
         [Some(&person.name), Some(&person.email), person.position.team.as_ref()]
@@ -98,5 +110,9 @@ async fn show_people(
             .nth(next_offset)
             .map(|_| parameters.build_path(status, next_offset)),
         can_export_links: status == PersonStatus::Invited && !state.senders.can_send_mail(),
+        expired_invitation_count: invitations
+            .iter()
+            .filter(|invitation| invitation.is_expired(now))
+            .count(),
     })
 }

@@ -40,7 +40,7 @@ impl Notice {
         match self {
             Self::Saved => "Saved.",
             Self::Invited => "Invitation created.",
-            Self::Renewed => "There is a new link. The old one no longer works.",
+            Self::Renewed => "Renewed. Earlier links no longer work.",
             Self::Revoked => "Invitation revoked.",
             Self::Imported => "Import complete.",
             Self::Deactivated => "Deactivated. Their open work was handed over.",

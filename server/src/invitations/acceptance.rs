@@ -102,7 +102,7 @@ pub async fn accept_invitation_by_sso(
 ) -> ApiResult<Option<Uuid>> {
     let (workspace_id, email) = (transaction.origin.workspace_id, normalize_email(email));
     let invitation = queries::find_invitation_by_email(transaction, workspace_id, &email).await?;
-    let Some(invitation) = invitation.filter(|invitation| invitation.expires_at > transaction.now)
+    let Some(invitation) = invitation.filter(|invitation| !invitation.is_expired(transaction.now))
     else {
         return Ok(None);
     };

@@ -45,16 +45,23 @@ pub async fn create_invitation(
     Ok(audit::append_entry(transaction, audit_entry).await?)
 }
 
-/// Replaces the invitation's link with a new one, and mails it where SMTP is set.
 pub async fn renew_invitation(state: &AppState, origin: Origin, id: Uuid) -> ApiResult<()> {
     let mut transaction = WriteTransaction::begin(state, origin).await?;
     let workspace = workspaces::get_workspace(&mut transaction, origin.workspace_id).await?;
-    let mut invitation = queries::get_invitation(&mut transaction, workspace.id, id).await?;
-    invitation.link_version += 1;
-    invitation.expires_at = transaction.now + INVITATION_LIFETIME;
-    queries::update_link(&mut transaction, &invitation).await?;
-    mail_invitation(state, &mut transaction, &workspace, &invitation).await?;
-    transaction.commit(invitation.build_audit_entry("renewed")).await
+    let invitation = queries::get_invitation(&mut transaction, workspace.id, id).await?;
+    replace_link(state, &mut transaction, &workspace, invitation).await?;
+    transaction.commit_without_audit_entry().await
+}
+
+pub async fn renew_expired_invitations(state: &AppState, origin: Origin) -> ApiResult<()> {
+    let mut transaction = WriteTransaction::begin(state, origin).await?;
+    let workspace = workspaces::get_workspace(&mut transaction, origin.workspace_id).await?;
+    for invitation in queries::list_invitations(&mut transaction, workspace.id).await? {
+        if invitation.is_expired(transaction.now) {
+            replace_link(state, &mut transaction, &workspace, invitation).await?;
+        }
+    }
+    transaction.commit_without_audit_entry().await
 }
 
 /// Those who were to report to the invitee are left without a manager.
@@ -75,7 +82,7 @@ pub async fn export_links(
 ) -> ApiResult<Vec<(Invitation, String)>> {
     let mut transaction = WriteTransaction::begin(state, origin).await?;
     let mut invitations = queries::list_invitations(&mut transaction, origin.workspace_id).await?;
-    invitations.retain(|invitation| invitation.expires_at > transaction.now);
+    invitations.retain(|invitation| !invitation.is_expired(transaction.now));
     let audit_entry =
         NewAuditEntry::new(RecordType::Workspace.with_id(origin.workspace_id), "exported")
             .with_label("Invitation links")
@@ -87,6 +94,20 @@ pub async fn export_links(
             build_link(state, &invitation, LinkChannel::Copied).map(|link| (invitation, link))
         })
         .collect()
+}
+
+/// Ends the invitation's link, and mails the new one where SMTP is set.
+async fn replace_link(
+    state: &AppState,
+    transaction: &mut WriteTransaction,
+    workspace: &Workspace,
+    mut invitation: Invitation,
+) -> ApiResult<()> {
+    invitation.link_version += 1;
+    invitation.expires_at = transaction.now + INVITATION_LIFETIME;
+    queries::update_link(transaction, &invitation).await?;
+    mail_invitation(state, transaction, workspace, &invitation).await?;
+    Ok(audit::append_entry(transaction, invitation.build_audit_entry("renewed")).await?)
 }
 
 async fn mail_invitation(

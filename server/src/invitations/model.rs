@@ -18,6 +18,10 @@ pub struct Invitation {
 }
 
 impl Invitation {
+    pub fn is_expired(&self, now: Timestamp) -> bool {
+        self.expires_at <= now
+    }
+
     pub(super) fn build_audit_entry(&self, action: &'static str) -> NewAuditEntry {
         NewAuditEntry::new(RecordType::Invitation.with_id(self.id), action)
             .with_label(&self.name)

@@ -52,7 +52,7 @@
 {# The caller's content goes before the chevron. #}
 {% macro person_row(person) %}
 <li>
-  <a class="row" href="{{ labels::build_person_path(person) }}">
+  <a class="row person" href="{{ labels::build_person_path(person) }}">
     <span class="circle tone-info" aria-hidden="true">{{ labels::build_initials(person.name) }}</span>
     <span class="row-text"><strong>{{ person.name }}</strong> <span class="hint">{{ person.email }}</span></span>
     {{ caller() }}
@@ -65,7 +65,7 @@
 {# A button that first explains what it does. #}
 {% macro confirmation(label, explanation, action, confirm_label, name = "", value = "") %}
 <details class="confirmation">
-  <summary class="button secondary">{{ label }}</summary>
+  <summary class="button secondary"><span class="while-closed">{{ label }}</span><span class="while-open">Cancel</span></summary>
   <form method="post" action="{{ action }}">
     <p>{{ explanation }}</p>
     <div class="actions"><button class="destructive"{% if !name.is_empty() %} name="{{ name }}" value="{{ value }}"{% endif %}>{{ confirm_label }}</button></div>

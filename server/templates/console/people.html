@@ -32,6 +32,12 @@
 {% call parts::empty_state("people", "Nobody here.", "People you deactivate keep their name in history, and can be reactivated.") %}{% endcall %}
 {% endif %}
 {% else %}
+{% if expired_invitation_count > 0 %}
+<form class="card setting" method="post" action="/console/invitations/renewal">
+  <p class="row-text"><strong>{{ expired_invitation_count }} {{ expired_invitation_count|pluralize("invitation has", "invitations have") }} expired</strong> <span class="hint">Renewing gives each a new link.</span></p>
+  <button class="secondary">Renew expired</button>
+</form>
+{% endif %}
 {% if can_export_links %}
 <form class="card setting" method="post" action="/console/invitations/links">
   <p class="row-text"><strong>This server sends no mail</strong> <span class="hint">Send each person their own link yourself.</span></p>

@@ -107,6 +107,38 @@ async fn renewal_ends_the_earlier_link() {
 }
 
 #[tokio::test]
+async fn renewing_expired_invitations_mails_only_those() {
+    let app = TestApp::start().await;
+    invite_person(&Browser::sign_in_as_admin(&app).await, EMAIL).await;
+    app.advance_clock(TimeDelta::days(7)).await;
+    let browser = Browser::sign_in_as_admin(&app).await;
+    invite_person(&browser, "later@example.com").await;
+    app.advance_clock(TimeDelta::minutes(1)).await;
+    browser
+        .get("/console/people?status=invited")
+        .await
+        .assert_page(200, "1 invitation has expired");
+
+    browser.post("/console/invitations/renewal", &[]).await.assert_saved();
+
+    browser.get(&get_mailed_path(&app).await).await.assert_page(200, EMAIL);
+    assert_eq!(app.server.mailer.list_mail().len(), 3);
+}
+
+#[tokio::test]
+async fn mail_that_keeps_failing_needs_attention() {
+    let listener = tokio::net::TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let smtp_flag = format!("--smtp-url=smtp://{}", listener.local_addr().unwrap());
+    // A mail server that closes every connection.
+    tokio::spawn(async move { while listener.accept().await.is_ok() {} });
+    let app = TestApp::start_with_flags(&[&smtp_flag, "--mail-from=alerts@example.com"]).await;
+    let browser = Browser::sign_in_as_admin(&app).await;
+    invite_person(&browser, EMAIL).await;
+    app.server.run_due_jobs().await;
+    browser.get("/console").await.assert_page(200, "Mail: 1 waiting since");
+}
+
+#[tokio::test]
 async fn revocation_ends_the_link() {
     let app = TestApp::start().await;
     let browser = Browser::sign_in_as_admin(&app).await;

@@ -3,7 +3,7 @@ use countersign::{approvals, sla};
 use serde_json::json;
 
 use super::{Browser, get_latest_audit_entry};
-use crate::support::TestApp;
+use crate::support::{TestApp, generate_client_id};
 
 const MOBILE_ACCESS_PATH: &str = "/console/workspace/mobile-access";
 
@@ -32,6 +32,22 @@ async fn details_are_saved_and_audited() {
         "timeZone": { "before": "UTC", "after": "Europe/Berlin" },
     });
     assert_eq!(get_latest_audit_entry(&app).await["changes"], expected_changes);
+}
+
+#[tokio::test]
+async fn new_time_zone_reschedules_routines() {
+    let app = TestApp::start().await;
+    let routine = json!({
+        "clientId": generate_client_id(),
+        "name": "Count cold store stock",
+        "ownerId": app.requester.user_id,
+        "schedule": { "recurrence": { "frequency": "daily" }, "time": "10:00" },
+        "dueAfterHours": 8,
+    });
+    app.manager.post("/routines", routine).await.expect_success();
+    let fields = [("name", "Acme"), ("timeZone", "America/New_York"), ("currency", "USD")];
+    Browser::sign_in_as_admin(&app).await.post("/console/workspace", &fields).await.assert_saved();
+    assert_eq!(app.manager.list("/routines").await[0]["nextRunAt"], "2027-03-01T15:00:00.000Z");
 }
 
 #[tokio::test]
