@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { test as base, expect, type Page } from '@playwright/test';
+import getPort from 'get-port';
 
 import { createApiClient } from '@/api/api-client';
 
 import { TEST_PASSWORD } from '../dev/development-api';
+import { startIdentityProvider } from '../dev/identity-provider';
 import { getTimeInHours } from '../dev/seed/history';
 import {
   acceptInvitation,
@@ -35,6 +37,12 @@ async function signInThroughApi(server: ProductionServer, email: string) {
   const result = await createApiClient(server.url).post('/auth/login', { body });
   if (!('accessToken' in result)) throw new Error(`${email} was asked for an MFA code`);
   return createApiClient(server.url, (send) => send(result.accessToken));
+}
+
+async function signInWithSso(page: Page, email: string) {
+  await page.getByLabel('Workspace').fill(DOMAIN);
+  await page.getByRole('button', { name: 'Continue with SSO' }).click();
+  await page.getByRole('button', { name: email }).click();
 }
 
 test('an empty data directory becomes two people who complete an approval', async ({
@@ -103,6 +111,40 @@ test('without SMTP, imported people join through the downloaded links', async ({
   const [name, email, link = ''] = row.split(',');
   expect([name, email]).toEqual(["'=Priya", COLLEAGUE_EMAIL]);
   await acceptInvitation(page, link, 'Priya Nair');
+});
+
+test('an admin sets the SSO provider, and an invited admin joins through it', async ({
+  page,
+  server,
+}) => {
+  const provider = await startIdentityProvider({
+    port: await getPort(),
+    serverUrl: server.url,
+    emails: [COLLEAGUE_EMAIL, 'stranger@acme.example'],
+  });
+  await setUpAdmin(page, server);
+  await openConsoleSection(page, 'Single sign-on');
+  await page.getByLabel('Issuer address').fill(provider.settings.issuer);
+  await page.getByLabel('Client ID').fill(provider.settings.clientId);
+  await page.getByLabel('Client secret').fill(provider.settings.clientSecret);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Single sign-on is on')).toBeVisible();
+  expect(await page.content()).not.toContain(provider.settings.clientSecret);
+  await server.runCommand(
+    'workspace',
+    'invite-admin',
+    '--domain',
+    DOMAIN,
+    '--admin-email',
+    COLLEAGUE_EMAIL,
+  );
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await signInWithSso(page, 'stranger@acme.example');
+  await expect(page.getByRole('alert')).toContainText('isn’t a member of this workspace');
+  await signInWithSso(page, COLLEAGUE_EMAIL);
+  await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
+  await provider.stop();
 });
 
 test('a request type is built field by field, and Enter saves it', async ({ page, server }) => {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createWorkspace, TEST_MFA_SECRET } from '../../dev/development-api';
 import {
   acceptInvitation,
   createProductionWorkspace,
@@ -128,4 +129,18 @@ test('console of a workspace with gaps', async ({ page, server, workspace }) => 
   await page.getByLabel('Who takes over').selectOption(workspace.people.manager.id);
   await pressButton(page, 'Hand over and deactivate');
   await capturePage(page, 'member-deactivated');
+});
+
+test('console code step', async ({ page, server }) => {
+  const email = 'admin@two-step.example';
+  const { people } = await createWorkspace(server.url, {
+    domain: 'two-step.example',
+    name: 'Acme Freight',
+    members: { admin: { email, name: 'Ruth Adler', role: 'admin' } },
+    settings: { mfaSecrets: { [email]: TEST_MFA_SECRET } },
+  });
+  await submitConsoleSignIn(page, server.url, people.admin);
+  await page.getByLabel('Code').fill('000000');
+  await pressButton(page, 'Verify');
+  await capturePage(page, 'mfa');
 });
