@@ -65,11 +65,8 @@ async fn submit_provider(
     session: ConsoleSession,
     PageForm(ProviderForm { issuer, client_id, client_secret }): PageForm<ProviderForm>,
 ) -> PageResult {
-    let input = ProviderInput {
-        issuer: issuer.clone().into(),
-        client_id: client_id.clone().into(),
-        client_secret,
-    };
+    let input =
+        ProviderInput { issuer: issuer.clone(), client_id: client_id.clone(), client_secret };
     let Err(error) = sso::set_provider(&state, session.to_origin(), input).await else {
         return Notice::Saved.redirect_to(PAGE_PATH);
     };
