@@ -3,7 +3,7 @@ import axios from 'axios';
 
 import { type ApiClient, createApiClient, type RequestRunner } from '@/api/api-client';
 import { hasErrorCode } from '@/api/api-error';
-import type { Role } from '@/api/schema';
+import type { Role, TokenPair } from '@/api/schema';
 
 export const TEST_PASSWORD = 'countersign-demo';
 export const TEST_MFA_SECRET = 'COUNTERSIGNDEMOKEY234567ABCDEFGH';
@@ -38,22 +38,24 @@ export type CreatedWorkspace<Key extends string> = {
   people: Record<Key, Person>;
 };
 
-/** Signs in on first use, and again whenever a move of the clock expires the token. */
+/** Signs in on first use, and renews the tokens whenever a move of the clock expires them. */
 function createSignedInRunner(serverUrl: string, domain: string, email: string): RequestRunner {
-  let accessToken: string | undefined;
-  async function signIn(): Promise<string> {
-    const body = { domain, email, password: TEST_PASSWORD };
-    const result = await createApiClient(serverUrl).post('/auth/login', { body });
+  const api = createApiClient(serverUrl);
+  let tokens: TokenPair | undefined;
+  async function signIn(): Promise<TokenPair> {
+    const body = { domain, email, password: TEST_PASSWORD, deviceName: 'Work phone' };
+    const result = await api.post('/auth/login', { body });
     if ('mfaToken' in result) throw new Error(`${email} has MFA, so it has no API client`);
-    accessToken = result.accessToken;
-    return accessToken;
+    return result;
   }
   return async (send) => {
+    const { accessToken, refreshToken } = (tokens ??= await signIn());
     try {
-      return await send(accessToken ?? (await signIn()));
+      return await send(accessToken);
     } catch (error) {
       if (!hasErrorCode(error, 'unauthorized')) throw error;
-      return send(await signIn());
+      tokens = await api.post('/auth/refresh', { body: { refreshToken } }).catch(signIn);
+      return send(tokens.accessToken);
     }
   };
 }

@@ -30,7 +30,7 @@ export const signIn = {
   },
   mfa: {
     title: 'Enter your code',
-    hint: 'Open your authenticator app and enter the 6-digit code for Countersign.',
+    hint: 'Enter the 6-digit code that your authenticator app shows for Countersign.',
     code: '6-digit code',
     verifying: 'Checking your code',
     locked: 'Too many wrong codes. Try again in {{time}}.',
