@@ -1,11 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppProviders } from '@/app-providers';
-
-import { createTestServices } from '../../../test-support/services';
 import { PickerField } from './picker-field';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -26,9 +24,9 @@ test('the platform’s picker reports the chosen value', async () => {
   const onChange = jest.fn();
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <AppProviders services={createTestServices()}>
+      <PaperProvider>
         <PickerField label="Priority" options={OPTIONS} value="low" onChange={onChange} />
-      </AppProviders>
+      </PaperProvider>
     </SafeAreaProvider>,
   );
   await screen.findByText('Priority');

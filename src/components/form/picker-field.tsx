@@ -29,7 +29,7 @@ export function PickerField<Value extends string>({
   const boxStyle = useInputBoxStyle({ hasError: Boolean(fieldProps.error) });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pickerProps = {
-    'aria-label': fieldProps.label,
+    accessibilityLabel: fieldProps.label,
     selectedValue: value,
     onValueChange: (selected: Value) => onChange(selected),
     children: options.map((option) => <Picker.Item key={option.value} {...option} />),

@@ -2,7 +2,8 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::{build_task_path, create_delegated_task, create_task, update_task};
-use crate::support::{TestApp, assert_uses_index_without_sort, pluck_field};
+use crate::projects::create_project;
+use crate::support::{TestApp, assert_uses_index_without_sort, get_id, pluck_field};
 
 /// Creates a task of `app.member` for each due time, in hours from now.
 async fn create_tasks_due_in(app: &TestApp, hour_offsets: &[Option<i64>]) {
@@ -66,6 +67,20 @@ async fn team_lists_exactly_the_tasks_that_the_caller_may_open() {
         }
         assert_eq!(client.list("/tasks?scope=team").await, expected);
     }
+}
+
+#[tokio::test]
+async fn project_list_holds_only_the_tasks_that_the_caller_may_read() {
+    let app = TestApp::start().await;
+    let project = create_project(&app, json!({})).await;
+    for assignee in [&app.requester, &app.member] {
+        let fields = json!({ "projectId": project["id"], "assigneeId": assignee.user_id });
+        create_task(&app.admin, fields).await;
+    }
+    create_task(&app.manager, json!({})).await;
+    let path = format!("/tasks?projectId={}", get_id(&project));
+    assert_eq!(pluck_field(&app.manager.list(&path).await, "assigneeName"), ["requester"]);
+    assert!(app.outsider.list(&path).await.is_empty());
 }
 
 #[tokio::test]
