@@ -43,6 +43,8 @@ export const chat = {
     queued: 'Queued',
     sending: 'Sending',
     failed: 'Failed',
+    discardTitle: 'Discard this message?',
+    discardMessage: 'It hasn’t been sent, and can’t be brought back.',
     sent: 'Sent',
     read: 'Read',
     readBy: 'Read by {{count}}',

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { ConversationDetail, ConversationMember } from '@/api/schema';
 import { textLimits } from '@/api/text-limits';
@@ -33,8 +34,19 @@ const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 10;
 /** Five lines leave the caret and Send visible above the keyboard of a 640-point screen. */
 const MAXIMUM_INPUT_HEIGHT = 5 * LINE_HEIGHT + 2 * VERTICAL_PADDING + 2;
-/** A longer placeholder would wrap, and make the empty input taller. */
-const MAXIMUM_PLACEHOLDER_NAME_LENGTH = 14;
+/** The buttons, gaps and padding beside the text. */
+const CONTROLS_WIDTH = 170;
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+/** Names the conversation unless that would wrap, and make the empty input taller. */
+function usePlaceholder(name: string): string {
+  const { t } = useTranslation();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const placeholder = t('chat.composer.placeholder', { name });
+  const textWidth = placeholder.length * AVERAGE_CHARACTER_WIDTH * fontScale;
+  return textWidth <= width - CONTROLS_WIDTH ? placeholder : t('chat.composer.label');
+}
 
 type Props = { conversation: ConversationDetail; onSend: () => void };
 
@@ -50,6 +62,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
 
   const name = formatConversationName(conversation);
+  const placeholder = usePlaceholder(name);
   const caretIndex = selectionEnd ?? draft.body.length;
   const otherMembers = conversation.members.filter(({ id }) => id !== session.userId);
   const suggestions = suggestMembers(draft.body, caretIndex, otherMembers);
@@ -105,11 +118,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
           ref={input}
           multiline
           aria-label={t('chat.composer.label')}
-          placeholder={
-            name.length <= MAXIMUM_PLACEHOLDER_NAME_LENGTH
-              ? t('chat.composer.placeholder', { name })
-              : t('chat.composer.label')
-          }
+          placeholder={placeholder}
           value={draft.body}
           onChangeText={setBody}
           onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}

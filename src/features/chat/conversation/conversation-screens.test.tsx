@@ -5,6 +5,11 @@ import { buildApiError, type Responses } from '../../../../test-support/fake-ser
 import { buildPage } from '../../../../test-support/fixtures';
 import { renderApp } from '../../../../test-support/render-app';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 const SEND_ROUTE = 'POST /conversations/conversation-1/messages';
 
 async function renderConversation(responses?: Responses) {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { Row } from '@/components/layout';
+import { ConfirmSheet } from '@/components/sheet/confirm-sheet';
 import { showErrorToast } from '@/components/toast';
 import { useOutbox } from '@/outbox/outbox-context';
 import type { OutboxEntry } from '@/outbox/outbox-entry';
@@ -30,6 +31,7 @@ export function QueuedMessageStatus({ entry }: { entry: OutboxEntry }): ReactEle
   const { t } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!entry.refusal) {
     return (
       <DeliveryLabel
@@ -49,7 +51,7 @@ export function QueuedMessageStatus({ entry }: { entry: OutboxEntry }): ReactEle
           isCompact
           variant="destructive"
           label={t('outbox.discard')}
-          onPress={() => outbox.discard([entry.clientId]).catch(showErrorToast)}
+          onPress={() => setIsConfirmingDiscard(true)}
         />
         <Button
           isCompact
@@ -58,6 +60,15 @@ export function QueuedMessageStatus({ entry }: { entry: OutboxEntry }): ReactEle
           onPress={() => outbox.resend(entry.clientId).catch(showErrorToast)}
         />
       </Row>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('chat.delivery.discardTitle')}
+          message={t('chat.delivery.discardMessage')}
+          confirmLabel={t('outbox.discard')}
+          onConfirm={() => outbox.discard([entry.clientId]).catch(showErrorToast)}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </>
   );
 }

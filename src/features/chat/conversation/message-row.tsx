@@ -83,7 +83,7 @@ export function MessageRow({ row, isHighlighted, readState, onOpenActions }: Pro
           {row.linkedRecords.map((record) => (
             <LinkedRecordCard key={record.id} record={record} />
           ))}
-          {entry && <QueuedMessageStatus entry={entry} />}
+          {entry && <QueuedMessageStatus key={entry.clientId} entry={entry} />}
           {readState && <DeliveryLabel icon="checkmark" label={readState} />}
         </Column>
       </View>
