@@ -80,15 +80,19 @@ export const ApprovalRow = memo(function ApprovalRow({
           </AppText>
         </Column>
       </Row>
-      <Row wrap>
-        <PersonAvatar userId={holder.id} name={holder.name} size={24} />
-        <AppText variant="secondary" tone="neutral" numberOfLines={1} style={styles.text}>
-          {getDisplayName(holder.id, holder.name)}
-        </AppText>
-        <AppText variant="captionStrong" tone={decidedAt ? 'neutral' : progress.tone}>
-          {decidedAt ? formatDay(decidedAt, now) : deadlineText}
-        </AppText>
-        <StatusChip label={t(`approvals.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      <Row wrap spread>
+        <Row style={styles.shrinkable}>
+          <PersonAvatar userId={holder.id} name={holder.name} size={24} />
+          <AppText variant="secondary" tone="neutral" numberOfLines={1} style={styles.shrinkable}>
+            {getDisplayName(holder.id, holder.name)}
+          </AppText>
+        </Row>
+        <Row wrap style={styles.shrinkable}>
+          <AppText variant="captionStrong" tone={decidedAt ? 'neutral' : progress.tone}>
+            {decidedAt ? formatDay(decidedAt, now) : deadlineText}
+          </AppText>
+          <StatusChip label={t(`approvals.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        </Row>
       </Row>
       {!decidedAt && <ProgressBar {...progress} />}
     </TouchableCard>
@@ -103,4 +107,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { alignItems: 'flex-start' },
   text: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
 });
