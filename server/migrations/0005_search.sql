@@ -10,3 +10,5 @@ CREATE TABLE search_entries (
 CREATE VIRTUAL TABLE search_index USING fts5 (
     scope, terms, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
 );
+
+CREATE VIRTUAL TABLE search_terms USING fts5vocab (search_index, instance);

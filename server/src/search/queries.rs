@@ -122,3 +122,24 @@ pub async fn list_members(
     .fetch_all(connection)
     .await
 }
+
+/// Lists the indexed terms that start with `prefix`, seeking from each to the next.
+pub async fn list_terms(
+    connection: &mut SqliteConnection,
+    prefix: &str,
+    row_limit: i64,
+) -> sqlx::Result<Vec<String>> {
+    sqlx::query_scalar!(
+        r#"WITH RECURSIVE completions (found) AS (
+            SELECT (SELECT term FROM search_terms WHERE term >= ?1 LIMIT 1)
+            UNION ALL
+            SELECT (SELECT term FROM search_terms WHERE term >= found || char(1) LIMIT 1)
+            FROM completions WHERE instr(found, ?1) = 1 LIMIT ?2
+        )
+        SELECT found AS "found!: String" FROM completions WHERE instr(found, ?1) = 1"#,
+        prefix,
+        row_limit
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -25,7 +25,7 @@ async fn search_workspace(
     actor: Actor,
     QueryParameters(parameters): QueryParameters<SearchParameters>,
 ) -> ApiResult<Json<SearchResults>> {
-    let query = SearchQuery::parse(&parameters.query)?;
+    let query = prepare_query(&state, &parameters.query).await?;
     let (state, actor, query) = (&state, &actor, &query);
     let search = |group| async move {
         let mut reader = state.database.acquire_reader().await?;
@@ -55,7 +55,7 @@ async fn list_search_results(
     QueryParameters(GroupParameters { group }): QueryParameters<GroupParameters>,
     pagination: Pagination,
 ) -> ApiResult<Json<Page<SearchResult>>> {
-    let query = SearchQuery::parse(&parameters.query)?;
+    let query = prepare_query(&state, &parameters.query).await?;
     let before_sort_key = pagination.decode_cursor()?.unwrap_or(i64::MAX);
     let mut reader = state.database.acquire_reader().await?;
     let results = search_group(
@@ -68,4 +68,10 @@ async fn list_search_results(
     )
     .await?;
     Ok(Json(pagination.build_page(results, |result| result.sort_key)))
+}
+
+async fn prepare_query(state: &AppState, text: &str) -> ApiResult<SearchQuery> {
+    let mut query = SearchQuery::parse(text)?;
+    query.load_completions(&mut *state.database.acquire_reader().await?).await?;
+    Ok(query)
 }

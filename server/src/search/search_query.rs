@@ -2,11 +2,17 @@
 
 use std::ops::Range;
 
+use sqlx::SqliteConnection;
+
 use super::normalization::{Token, split_tokens};
+use super::queries;
 use crate::error::{ApiError, ApiResult};
 use crate::text::describe_length_violation;
 
 const MAXIMUM_QUERY_LENGTH: usize = 200;
+/// See the `prefix` option of `search_index`.
+const LONGEST_INDEXED_PREFIX: usize = 3;
+const MAXIMUM_COMPLETION_COUNT: usize = 16;
 const RECORD_NUMBER_PREFIXES: [&str; 3] = ["apr", "tsk", "req"];
 
 /// The tokens of one whitespace-separated term, such as "po", "1042".
@@ -14,6 +20,8 @@ struct Phrase {
     tokens: Vec<String>,
     /// False for a record number, so that APR-21 is not buried under APR-210 to APR-219.
     ends_with_prefix: bool,
+    /// Every indexed term that the last token is a prefix of, if there are few.
+    completions: Vec<String>,
 }
 
 pub struct SearchQuery {
@@ -28,6 +36,26 @@ impl SearchQuery {
         Ok(Self { phrases: text.split_whitespace().filter_map(Phrase::parse).collect() })
     }
 
+    /// FTS5 reads every match of a prefix that it has no index for, but reads whole terms lazily.
+    /// Naming the terms lets a query for a common word stop after its first page.
+    pub async fn load_completions(
+        &mut self,
+        connection: &mut SqliteConnection,
+    ) -> sqlx::Result<()> {
+        for phrase in self.phrases.iter_mut().filter(|phrase| phrase.ends_with_prefix) {
+            let prefix = phrase.tokens.last().expect("a phrase has a token");
+            if prefix.chars().count() > LONGEST_INDEXED_PREFIX {
+                let terms =
+                    queries::list_terms(connection, prefix, MAXIMUM_COMPLETION_COUNT as i64 + 1)
+                        .await?;
+                if terms.len() <= MAXIMUM_COMPLETION_COUNT {
+                    phrase.completions = terms;
+                }
+            }
+        }
+        Ok(())
+    }
+
     pub fn is_empty(&self) -> bool {
         self.phrases.is_empty()
     }
@@ -35,14 +63,7 @@ impl SearchQuery {
     /// Returns the FTS5 expression for entries in any of `scope_tokens`. Tokens are alphanumeric,
     /// so quoting them is enough.
     pub fn build_match_expression(&self, scope_tokens: &[String]) -> String {
-        let format_phrase = |phrase: &Phrase| {
-            format!(
-                "\"{}\"{}",
-                phrase.tokens.join(" "),
-                if phrase.ends_with_prefix { "*" } else { "" }
-            )
-        };
-        let phrases: Vec<String> = self.phrases.iter().map(format_phrase).collect();
+        let phrases: Vec<String> = self.phrases.iter().map(Phrase::build_expression).collect();
         format!("scope: ({}) AND terms: ({})", scope_tokens.join(" OR "), phrases.join(" AND "))
     }
 
@@ -66,7 +87,22 @@ impl Phrase {
         let tokens: Vec<String> = split_tokens(term).into_iter().map(|token| token.text).collect();
         let is_record_number = matches!(&tokens[..], [prefix, number]
             if RECORD_NUMBER_PREFIXES.contains(&prefix.as_str()) && number.parse::<u64>().is_ok());
-        (!tokens.is_empty()).then_some(Self { tokens, ends_with_prefix: !is_record_number })
+        (!tokens.is_empty()).then_some(Self {
+            tokens,
+            ends_with_prefix: !is_record_number,
+            completions: Vec::new(),
+        })
+    }
+
+    fn build_expression(&self) -> String {
+        if self.completions.is_empty() {
+            let wildcard = if self.ends_with_prefix { "*" } else { "" };
+            return format!("\"{}\"{wildcard}", self.tokens.join(" "));
+        }
+        let leading_tokens = self.tokens[..self.tokens.len() - 1].join(" ");
+        let alternatives: Vec<String> =
+            self.completions.iter().map(|term| format!("\"{leading_tokens} {term}\"")).collect();
+        format!("({})", alternatives.join(" OR "))
     }
 
     fn find_ranges(&self, tokens: &[Token]) -> impl Iterator<Item = Range<usize>> {

@@ -123,3 +123,15 @@ async fn query_over_200_characters_is_refused() {
         .await
         .assert_invalid_field("query");
 }
+
+#[tokio::test]
+async fn prefix_finds_every_word_however_many_share_it() {
+    let app = TestApp::start().await;
+    for word_count in 1..=20 {
+        create_task(&app.member, json!({ "title": format!("pallet{word_count}") })).await;
+        assert_eq!(
+            app.member.list("/search/results?group=tasks&query=pallet").await.len(),
+            word_count
+        );
+    }
+}
