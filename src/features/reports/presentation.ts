@@ -6,10 +6,12 @@ import type { Tone } from '@/theme/tokens';
 import { formatDuration, HOUR_MS } from '@/utils/dates';
 import { languageTag } from '@/utils/locale';
 
+export const DEFAULT_DAYS = 30;
+
 export const REPORT_ICONS: Record<ReportId, IconName> = {
   approval_speed: 'speedometer-outline',
   sla_attainment: 'timer-outline',
-  task_load: 'barbell-outline',
+  task_load: 'checkbox-outline',
 };
 
 export const MEASURE_TONES: Record<Measure, Tone> = {

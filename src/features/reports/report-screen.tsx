@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Report, ReportId } from '@/api/schema';
 import { useHasPermission } from '@/auth/session-context';
-import { FigureTile } from '@/components/figure-tile';
 import { FilterChips } from '@/components/filter-chips';
-import { Row } from '@/components/layout';
 import { EmptyState } from '@/components/screen/empty-state';
 import { QueryContent } from '@/components/screen/query-content';
 import { ScrollContent } from '@/components/screen/scroll-content';
@@ -16,13 +14,8 @@ import { SectionHeader } from '@/components/section-header';
 import { BarChart } from './bar-chart';
 import { Breakdown } from './breakdown';
 import { ExportButton } from './export-button';
-import {
-  formatMeasure,
-  hasSeriesData,
-  isReportEmpty,
-  MEASURE_TONES,
-  REPORT_ICONS,
-} from './presentation';
+import { Figures } from './figures';
+import { DEFAULT_DAYS, hasSeriesData, isReportEmpty, REPORT_ICONS } from './presentation';
 import { useReport } from './queries';
 
 const PERIODS = [7, 30, 90];
@@ -31,7 +24,7 @@ export function ReportScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: ReportId }>();
   const canReadReports = useHasPermission('read_reports');
-  const [days, setDays] = useState(30);
+  const [days, setDays] = useState(DEFAULT_DAYS);
   const query = useReport(id, days);
   const options = PERIODS.map((value) => ({ value, label: t('reports.days', { count: value }) }));
   return (
@@ -76,16 +69,7 @@ function ReportContent({ report: { id, dataJson: data } }: { report: Report }): 
     );
   return (
     <>
-      <Row>
-        {data.figures.map(({ measure, value }) => (
-          <FigureTile
-            key={measure}
-            value={formatMeasure(measure, value)}
-            label={t(`reports.measures.${measure}`)}
-            tone={MEASURE_TONES[measure]}
-          />
-        ))}
-      </Row>
+      <Figures figures={data.figures} />
       {hasSeriesData(data) && (
         <>
           <SectionHeader title={t(`reports.${id}.series`)} />

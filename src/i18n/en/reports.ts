@@ -1,5 +1,6 @@
 export const reports = {
   days: '{{count}} days',
+  lastDays: 'Last {{count}} days',
   yourTeam: 'Your team',
   wholeWorkspace: 'Whole workspace',
   export: 'Export as CSV',
