@@ -23,6 +23,7 @@ export default defineConfig({
     },
   },
   projects: [
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.ts', timeout: 900_000 },
     { name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts', fullyParallel: true },
     {
       name: 'screenshots',
