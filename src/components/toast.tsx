@@ -12,6 +12,9 @@ import { Button } from './button';
 import { IconCircle, type IconName } from './icon';
 import { Row } from './layout';
 
+/** Keeps a toast above the tallest footer, so that it covers no action. */
+const FOOTER_CLEARANCE = 140;
+
 type ToastOptions = {
   message: string;
   icon?: IconName;
@@ -67,12 +70,12 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '70%',
+    maxWidth: '90%',
     minHeight: 48,
     borderWidth: 1,
     borderRadius: cornerRadius.sheet,

@@ -6,11 +6,6 @@ import { buildApiError, type Responses } from '../../../../test-support/fake-ser
 import { buildPage } from '../../../../test-support/fixtures';
 import { renderApp } from '../../../../test-support/render-app';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 function buildApproval(number: number): Approval {
   return {
     id: `approval-${number}`,

@@ -8,11 +8,6 @@ import { renderApp } from '../../../../test-support/render-app';
 import { buildTask } from '../../../../test-support/tasks';
 import { toEndOfDay } from '../due-time';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const mockRecordRowRender = jest.fn();
 jest.mock('../task-row', () => {
   const { TaskRow } = jest.requireActual('../task-row');
