@@ -15,8 +15,11 @@ const TICK_SCHEDULE: &str = "*/5 * * * * *";
 pub async fn run_due_jobs(state: &AppState) {
     state.realtime.disconnect_expired_sockets(state.clock.now());
     log_failure("absences", absences::run_due_jobs(state).await);
-    log_failure("approvals", approvals::run_due_jobs(state).await);
-    log_failure("requests", requests::run_due_jobs(state).await);
+    // Their batches alternate, so that a backlog of one does not delay the alerts of the other.
+    let (approvals, requests) =
+        tokio::join!(approvals::run_due_jobs(state), requests::run_due_jobs(state));
+    log_failure("approvals", approvals);
+    log_failure("requests", requests);
     log_failure("routines", routines::run_due_jobs(state).await);
     log_failure("attachments", attachments::run_due_jobs(state).await);
     log_failure("auth", auth::run_due_jobs(state).await);

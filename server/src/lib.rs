@@ -20,6 +20,7 @@ pub mod extract;
 pub mod inbox;
 pub mod invitations;
 pub mod jobs;
+pub mod json;
 pub mod keys;
 pub mod members;
 pub mod mfa;

@@ -90,3 +90,39 @@ pub fn require_visibility(record: RecordReference, visibility: Option<bool>) -> 
         None => Err(ApiError::not_found(format!("{record_type:?} {id} does not exist"))),
     }
 }
+
+/// Defines the two queries on the view `visible_<$table>`, whose record column is `$id_column`.
+macro_rules! define_visibility_queries {
+    ($table:literal, $id_column:literal $(, $existence_condition:literal)?) => {
+        /// Returns `None` when the actor's workspace has no such record.
+        pub async fn find_visibility(
+            connection: &mut sqlx::SqliteConnection,
+            actor: &$crate::auth::Actor,
+            id: uuid::Uuid,
+        ) -> sqlx::Result<Option<bool>> {
+            sqlx::query_scalar!(
+                "SELECT EXISTS (SELECT 1 FROM visible_" + $table + " WHERE " + $id_column + r#" = ?1 AND viewer_id = ?2)
+                    AS "is_visible!: bool"
+                FROM "# + $table + " WHERE id = ?1 AND workspace_id = ?3" $(+ $existence_condition)?,
+                id,
+                actor.user_id,
+                actor.workspace_id
+            )
+            .fetch_optional(connection)
+            .await
+        }
+
+        pub async fn list_viewer_ids(
+            connection: &mut sqlx::SqliteConnection,
+            id: uuid::Uuid,
+        ) -> sqlx::Result<Vec<uuid::Uuid>> {
+            sqlx::query_scalar!(
+                r#"SELECT viewer_id AS "viewer_id!: uuid::Uuid" FROM visible_"# + $table + " WHERE " + $id_column + " = ?",
+                id
+            )
+            .fetch_all(connection)
+            .await
+        }
+    };
+}
+pub(crate) use define_visibility_queries;

@@ -21,6 +21,10 @@ impl Timestamp {
         self.0
     }
 
+    fn to_rfc3339(self) -> String {
+        self.to_date_time().to_rfc3339_opts(SecondsFormat::Millis, true)
+    }
+
     pub fn to_date_time(self) -> DateTime<Utc> {
         DateTime::from_timestamp_millis(self.0).expect("timestamp is within the range of DateTime")
     }
@@ -58,13 +62,13 @@ impl Sub for Timestamp {
 
 impl fmt::Display for Timestamp {
     fn fmt(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
-        formatter.write_str(&self.to_date_time().to_rfc3339_opts(SecondsFormat::Millis, true))
+        formatter.write_str(&self.to_rfc3339())
     }
 }
 
 impl Serialize for Timestamp {
     fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
-        serializer.collect_str(self)
+        serializer.serialize_str(&self.to_rfc3339())
     }
 }
 

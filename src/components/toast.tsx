@@ -70,7 +70,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

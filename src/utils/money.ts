@@ -14,13 +14,23 @@ const CURRENCIES_BY_DIGIT_COUNT = {
 const formatCache = new Map<string, Intl.NumberFormat>();
 
 function getFractionDigitCount(currency: string): number {
-  return ([0, 3, 4] as const).find((count) => CURRENCIES_BY_DIGIT_COUNT[count].includes(currency)) ?? 2;
+  return (
+    ([0, 3, 4] as const).find((count) => CURRENCIES_BY_DIGIT_COUNT[count].includes(currency)) ?? 2
+  );
 }
 
-function getCurrencyFormat(currency: string, digitCount = getFractionDigitCount(currency)): Intl.NumberFormat {
+function getCurrencyFormat(
+  currency: string,
+  digitCount = getFractionDigitCount(currency),
+): Intl.NumberFormat {
   const key = `${currency}:${digitCount}`;
-  const options = { currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
-  const format = formatCache.get(key) ?? new Intl.NumberFormat(languageTag, { style: 'currency', ...options });
+  const options = {
+    currency,
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  };
+  const format =
+    formatCache.get(key) ?? new Intl.NumberFormat(languageTag, { style: 'currency', ...options });
   formatCache.set(key, format);
   return format;
 }

@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use utoipa_axum::router::OpenApiRouter;
@@ -9,6 +8,7 @@ use super::{commands, queries};
 use crate::auth::Actor;
 use crate::error::ApiResult;
 use crate::extract::ValidJson;
+use crate::json::Json;
 use crate::members::Permission;
 use crate::pagination::{Page, Pagination};
 use crate::state::AppState;

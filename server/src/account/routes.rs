@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use utoipa_axum::router::OpenApiRouter;
@@ -14,6 +13,7 @@ use crate::auth::{self, Actor, sessions};
 use crate::database::WriteTransaction;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{PathParameters, ValidJson};
+use crate::json::Json;
 use crate::members::Member;
 use crate::mfa;
 use crate::pagination::{Page, Pagination};

@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use garde::Validate;
@@ -16,6 +15,7 @@ use super::{
 use crate::database::Device;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidJson;
+use crate::json::Json;
 use crate::pagination::Page;
 use crate::state::AppState;
 use crate::text::Title;

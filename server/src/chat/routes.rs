@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use utoipa_axum::router::OpenApiRouter;
@@ -14,6 +13,7 @@ use crate::auth::Actor;
 use crate::database::StoredResponse;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{PathParameters, QueryParameters, ValidJson};
+use crate::json::Json;
 use crate::pagination::{Page, Pagination};
 use crate::realtime;
 use crate::state::AppState;

@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::model::{Document, DocumentInput};
 use crate::auth::Actor;
+use crate::records::define_visibility_queries;
 use crate::timestamp::Timestamp;
 
 macro_rules! select_documents {
@@ -58,35 +59,7 @@ pub async fn get_document(connection: &mut SqliteConnection, id: Uuid) -> sqlx::
     select_documents!("WHERE documents.id = ?", id).fetch_one(connection).await
 }
 
-/// Returns `None` when the actor's workspace has no such document.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_documents WHERE document_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM documents WHERE id = ?1 AND workspace_id = ?3"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_documents WHERE document_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("documents", "document_id");
 
 pub async fn upsert_document(
     connection: &mut SqliteConnection,

@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -7,6 +6,7 @@ use super::model::{Identity, Member};
 use super::queries;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
+use crate::json::Json;
 use crate::pagination::{Page, Pagination};
 use crate::state::AppState;
 use crate::workspaces;

@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use garde::Validate;
@@ -11,6 +10,7 @@ use super::enrollment::{self, MfaEnrollment, RecoveryCodes};
 use crate::auth::{Actor, confirm_current_password};
 use crate::error::ApiResult;
 use crate::extract::ValidJson;
+use crate::json::Json;
 use crate::state::AppState;
 use crate::text::Title;
 

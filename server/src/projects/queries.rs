@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::model::{Project, ProjectCursor, ProjectInput, SelectableProject};
 use crate::auth::Actor;
+use crate::records::define_visibility_queries;
 use crate::timestamp::Timestamp;
 
 /// Selects `Project` rows. `?1` is the current time.
@@ -96,35 +97,7 @@ pub async fn is_selectable(
     .await
 }
 
-/// Returns `None` when the actor's workspace has no such project.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_projects WHERE project_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM projects WHERE id = ?1 AND workspace_id = ?3"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_projects WHERE project_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("projects", "project_id");
 
 pub async fn upsert_project(
     connection: &mut SqliteConnection,

@@ -2,7 +2,6 @@
 
 use std::collections::BTreeSet;
 
-use axum::Json;
 use axum::extract::State;
 use serde::Serialize;
 use utoipa::{OpenApi, ToSchema};
@@ -12,6 +11,7 @@ use uuid::Uuid;
 
 use super::{Realtime, Room};
 use crate::auth::Actor;
+use crate::json::Json;
 use crate::state::AppState;
 
 /// The payload of `presence`.

@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use axum::response::Response;
 use utoipa_axum::router::OpenApiRouter;
@@ -10,6 +9,7 @@ use super::{compute, exports};
 use crate::auth::Actor;
 use crate::error::ApiResult;
 use crate::extract::{PathParameters, QueryParameters};
+use crate::json::Json;
 use crate::members::Permission;
 use crate::pagination::Page;
 use crate::state::AppState;

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::model::{Routine, RoutineInput};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
+use crate::records::define_visibility_queries;
 use crate::timestamp::Timestamp;
 use crate::workspaces;
 
@@ -81,35 +82,7 @@ pub async fn list_routines_of_user(
     .await
 }
 
-/// Returns `None` when the actor's workspace has no such routine.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_routines WHERE routine_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM routines WHERE id = ?1 AND workspace_id = ?3"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_routines WHERE routine_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("routines", "routine_id");
 
 pub async fn get_time_zone(connection: &mut SqliteConnection, workspace_id: Uuid) -> ApiResult<Tz> {
     workspaces::get_workspace(connection, workspace_id)

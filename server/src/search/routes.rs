@@ -1,4 +1,3 @@
-use axum::Json;
 use axum::extract::State;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -9,6 +8,7 @@ use super::search_query::SearchQuery;
 use crate::auth::Actor;
 use crate::error::ApiResult;
 use crate::extract::QueryParameters;
+use crate::json::Json;
 use crate::pagination::{Page, Pagination};
 use crate::state::AppState;
 

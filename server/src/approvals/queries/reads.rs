@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::select_approvals;
 use crate::approvals::model::{Approval, ApprovalDetail, ApprovalStep};
 use crate::attachments;
-use crate::auth::Actor;
+use crate::records::define_visibility_queries;
 
 pub async fn get_approval(connection: &mut SqliteConnection, id: Uuid) -> sqlx::Result<Approval> {
     select_approvals!("number", "FROM approvals WHERE id = ?", id).fetch_one(connection).await
@@ -47,32 +47,4 @@ pub async fn get_detail(
     })
 }
 
-/// Returns `None` when the actor's workspace has no such approval.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_approvals WHERE approval_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM approvals WHERE id = ?1 AND workspace_id = ?3"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_approvals WHERE approval_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("approvals", "approval_id");

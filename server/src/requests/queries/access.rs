@@ -4,38 +4,10 @@ use sqlx::SqliteConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use crate::auth::Actor;
+use crate::records::define_visibility_queries;
 use crate::requests::model::ServiceRequest;
 
-/// Returns `None` when the actor's workspace has no such request.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_requests WHERE request_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM requests WHERE id = ?1 AND workspace_id = ?3"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_requests WHERE request_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("requests", "request_id");
 
 pub async fn add_participants(
     connection: &mut SqliteConnection,

@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::select_tasks;
 use crate::auth::Actor;
+use crate::records::define_visibility_queries;
 use crate::tasks::model::TaskRecord;
 
 pub async fn get_task(connection: &mut SqliteConnection, id: Uuid) -> sqlx::Result<TaskRecord> {
@@ -19,35 +20,7 @@ pub async fn is_id_taken(connection: &mut SqliteConnection, id: Uuid) -> sqlx::R
     .await
 }
 
-/// Returns `None` when the actor's workspace has no such task, or it was deleted.
-pub async fn find_visibility(
-    connection: &mut SqliteConnection,
-    actor: &Actor,
-    id: Uuid,
-) -> sqlx::Result<Option<bool>> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT 1 FROM visible_tasks WHERE task_id = ?1 AND viewer_id = ?2)
-            AS "is_visible!: bool"
-        FROM tasks WHERE id = ?1 AND workspace_id = ?3 AND deleted_at IS NULL"#,
-        id,
-        actor.user_id,
-        actor.workspace_id
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn list_viewer_ids(
-    connection: &mut SqliteConnection,
-    id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        r#"SELECT viewer_id AS "viewer_id!: Uuid" FROM visible_tasks WHERE task_id = ?"#,
-        id
-    )
-    .fetch_all(connection)
-    .await
-}
+define_visibility_queries!("tasks", "task_id", " AND deleted_at IS NULL");
 
 pub async fn list_team_member_ids(
     connection: &mut SqliteConnection,
