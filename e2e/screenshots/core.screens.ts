@@ -10,6 +10,7 @@ import {
   tapButton,
 } from '../support/device';
 import { expect } from '../support/fixtures';
+import { configurePushGateway } from '../support/pushes';
 import { captureScreen, test } from '../support/screenshots';
 
 test('sign-in', async ({ page, sample }) => {
@@ -28,6 +29,7 @@ test('sign-in', async ({ page, sample }) => {
 });
 
 test('inbox', async ({ page, sample }) => {
+  await configurePushGateway(page, { state: { permission: 'granted' } });
   await signIn(page, sample.people.maya);
   await captureScreen(page, 'inbox');
   await swipeRow(findButton(page, /Emergency repair/), 'left');

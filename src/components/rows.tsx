@@ -78,7 +78,13 @@ export function SwitchRow({
     <Row style={styles.row}>
       {icon && <IconCircle name={icon} size={34} />}
       <RowLabel {...text} />
-      <Switch aria-label={text.label} value={value} disabled={disabled} onValueChange={onChange} />
+      <Switch
+        aria-label={text.label}
+        aria-disabled={disabled}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
     </Row>
   );
 }

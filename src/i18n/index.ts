@@ -1,6 +1,8 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateRightToLeftText } from '@/utils/text';
+
 import { en } from './en';
 
 declare module 'i18next' {
@@ -14,5 +16,5 @@ void i18next.use(initReactI18next).init({
   resources: { en: { translation: en } },
   initAsync: false,
   // React Native renders strings as text, so there is no markup to escape.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolateRightToLeftText },
 });

@@ -11,3 +11,10 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps a Hebrew or Arabic value from reversing the sentence that it is put into. */
+export function isolateRightToLeftText(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
+}

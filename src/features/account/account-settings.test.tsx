@@ -13,7 +13,7 @@ test.each([
     biometrics.getAvailability.mockResolvedValue(availability);
     await renderApp({ url: '/settings', services: { biometrics } });
     expect(await screen.findByText(explanation)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Biometric lock')).toHaveProp('disabled', true);
+    expect(screen.getByLabelText('Biometric lock')).toBeDisabled();
   },
 );
 

@@ -99,7 +99,7 @@ function AuthorLine({ row }: { row: HistoryRow }): ReactElement {
           {row.authorName}
         </AppText>
       )}
-      <AppText variant="caption" tone="neutral">
+      <AppText variant="caption" tone="neutral" style={styles.time}>
         {formatTime(row.createdAt)}
       </AppText>
     </Row>
@@ -127,5 +127,6 @@ const styles = StyleSheet.create({
   ownContent: { alignItems: 'flex-end' },
   card: { alignSelf: 'stretch' },
   authorLine: { maxWidth: '100%' },
+  time: { flexShrink: 0 },
   authorName: { flexShrink: 1 },
 });
