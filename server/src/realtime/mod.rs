@@ -4,6 +4,7 @@ mod connection;
 mod events;
 mod presence;
 
+use std::collections::HashSet;
 use std::sync::Mutex;
 
 use serde::Serialize;
@@ -42,7 +43,8 @@ impl Room {
 pub struct Realtime {
     io: SocketIo,
     layer: SocketIoLayer,
-    presence_lock: Mutex<()>,
+    /// Workspace and user ids, as last announced by `presence`.
+    online_members: Mutex<HashSet<(Uuid, Uuid)>>,
 }
 
 impl Default for Realtime {
@@ -51,7 +53,7 @@ impl Default for Realtime {
             .max_payload(MAXIMUM_INCOMING_BYTES as u64)
             .ws_max_message_size(MAXIMUM_INCOMING_BYTES)
             .build_layer();
-        Self { io, layer, presence_lock: Mutex::default() }
+        Self { io, layer, online_members: Mutex::default() }
     }
 }
 

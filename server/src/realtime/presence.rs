@@ -45,12 +45,19 @@ async fn get_presence(State(state): State<AppState>, actor: Actor) -> Json<Prese
 }
 
 impl Realtime {
-    /// Tells the workspace whether `actor` is online, after one of their sockets opened or closed.
+    /// Tells the workspace when the first of `actor`'s sockets has opened, or the last has closed.
     pub(super) fn emit_presence(&self, actor: &Actor) {
         let Actor { workspace_id, user_id, .. } = *actor;
         // Without the lock, the "offline" of a closing socket could follow the "online" of the next.
-        let _guard = self.presence_lock.lock().expect("presence_lock is not poisoned");
+        let mut online_members =
+            self.online_members.lock().expect("online_members is not poisoned");
         let is_online = !self.list_sockets(Room::Member { workspace_id, user_id }).is_empty();
+        let member = (workspace_id, user_id);
+        let has_changed =
+            if is_online { online_members.insert(member) } else { online_members.remove(&member) };
+        if !has_changed {
+            return;
+        }
         let change = PresenceChange { user_id, is_online };
         for socket in self.list_sockets(Room::Workspace(workspace_id)) {
             // Closing a socket whose buffer is full would run this function again under the lock.

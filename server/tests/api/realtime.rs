@@ -86,12 +86,12 @@ async fn presence_follows_a_members_socket() {
 #[tokio::test]
 async fn member_stays_online_until_their_last_socket_closes() {
     let app = TestApp::start().await;
-    let mut first_socket = app.member.connect_socket().await.unwrap();
-    first_socket.receive_presence(&app.member, true).await;
-    let second_socket = app.member.connect_socket().await.unwrap();
-    first_socket.receive_presence(&app.member, true).await;
-    drop(second_socket);
-    first_socket.receive_presence(&app.member, true).await;
+    let _first_socket = app.member.connect_socket().await.unwrap();
+    let tokens = log_in_as_member(&app).await;
+    let mut second_socket = build_client(&app, &tokens).connect_socket().await.unwrap();
+    log_out(&app, &tokens).await.expect_success();
+    second_socket.assert_disconnected().await;
+    assert_eq!(app.admin.get("/presence").await.body["onlineUserIds"], json!([app.member.user_id]));
 }
 
 #[tokio::test]
