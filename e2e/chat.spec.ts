@@ -13,7 +13,7 @@ import {
   sendMessage,
 } from './support/chat';
 import { findButton, findTab, findText, openTab, signIn, tapButton } from './support/device';
-import { expect, test } from './support/fixtures';
+import { createTestWorkspace, expect, test } from './support/fixtures';
 
 const PROBLEM = 'Door 7 won’t close';
 
@@ -33,6 +33,22 @@ test('check 6: a message becomes a prefilled task that links back to it', async 
   await tapButton(page, /From a message by Leo Martin/);
   await expect(page.getByRole('group', { name: 'Linked message' })).toContainText(PROBLEM);
 });
+
+for (const { action, taps, field } of [
+  { action: 'Create request', taps: [/^Repair/], field: 'Title' },
+  { action: 'Ask for approval', taps: [], field: 'Subject' },
+]) {
+  test(`${action} opens its form with the message's text`, async ({ page, server }) => {
+    const requestTypes = [{ name: 'Repair', slaHours: 10, fieldSchema: [] }];
+    const workspace = await createTestWorkspace(server.url, { requestTypes });
+    await postMessage(workspace.people.colleague, await createChannel(workspace), PROBLEM);
+    await signIn(page, workspace.people.member);
+    await openConversation(page, 'dispatch');
+    await openMessageActions(findText(page, PROBLEM));
+    for (const name of [action, ...taps]) await tapButton(page, name);
+    await expect(page.getByRole('textbox', { name: field })).toHaveValue(PROBLEM);
+  });
+}
 
 test('a message shows the status of its task as it changes', async ({ page, workspace }) => {
   const { colleague, member } = workspace.people;
